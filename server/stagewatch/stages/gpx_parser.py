@@ -1,0 +1,177 @@
+"""Reads the tracks and routes of a GPX document."""
+
+import codecs
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from enum import StrEnum
+
+from lxml import etree
+
+from stagewatch.stages.geometry import Coordinate
+
+MAX_GPX_POINT_COUNT = 200_000
+
+
+class GpxErrorCause(StrEnum):
+    NOT_GPX = "not_gpx"
+    KML = "kml"
+    TRUNCATED = "truncated"
+    MALFORMED = "malformed"
+    WAYPOINTS_ONLY = "waypoints_only"
+    EMPTY = "empty"
+    INVALID_COORDINATES = "invalid_coordinates"
+    ENTITY_DECLARATION = "entity_declaration"
+    TOO_MANY_POINTS = "too_many_points"
+
+
+class GpxError(Exception):
+    def __init__(self, cause: GpxErrorCause, message: str) -> None:
+        super().__init__(message)
+        self.cause = cause
+
+
+@dataclass
+class Track:
+    """A `trk` or `rte` element. No segment is empty."""
+
+    name: str = ""
+    segments: list[list[Coordinate]] = field(default_factory=list)
+
+
+@dataclass
+class GpxDocument:
+    tracks: list[Track] = field(default_factory=list)
+    routes: list[Track] = field(default_factory=list)
+    has_waypoints: bool = False
+
+
+def parse_gpx(content: bytes) -> GpxDocument:
+    """Parse GPX 1.0 or 1.1 in any namespace. Raise `GpxError` unless all of it is readable."""
+    # Some exporters write a blank line before the XML declaration, which XML forbids.
+    content = content.removeprefix(codecs.BOM_UTF8).lstrip()
+    if not content:
+        raise GpxError(GpxErrorCause.EMPTY, "The file is empty")
+
+    target = _GpxParserTarget()
+    parser = etree.XMLParser(target=target, resolve_entities=False, no_network=True)
+    try:
+        etree.fromstring(content, parser)
+    except etree.XMLSyntaxError as error:
+        raise _classify_syntax_error(error, content, has_root=target.has_root) from error
+    return target.document
+
+
+def _classify_syntax_error(
+    error: etree.XMLSyntaxError, content: bytes, *, has_root: bool
+) -> GpxError:
+    # Dropping NUL bytes lets ASCII markup match in UTF-16 as well.
+    markup = content.replace(b"\0", b"")
+    if not has_root and b"gpx" not in markup[:1024]:
+        return GpxError(GpxErrorCause.NOT_GPX, "The file is not XML")
+    if b"gpx>" not in markup[-1024:]:
+        return GpxError(GpxErrorCause.TRUNCATED, "The file ends before the closing gpx tag")
+    return GpxError(GpxErrorCause.MALFORMED, f"The file is not well-formed XML: {error.msg}")
+
+
+class _GpxParserTarget:
+    """An lxml parser target. It builds no tree, so memory depends on the point count alone."""
+
+    def __init__(self) -> None:
+        self.document = GpxDocument()
+        self.has_root = False
+        self._path: list[str] = []
+        # Positive inside an element whose children are ignored: a point, metadata or extensions.
+        self._skipped_depth = 0
+        self._track = Track()
+        self._segment: list[Coordinate] = []
+        self._text_parts: list[str] | None = None
+        self._point_count = 0
+
+    def doctype(self, name: str, _public_id: str | None, _system_url: str | None) -> None:
+        # GPX has no DTD. Refusing here stops the parser before it reads any entity declaration.
+        _check_root_name(name.rpartition(":")[2])
+        raise GpxError(GpxErrorCause.ENTITY_DECLARATION, "A DOCTYPE declaration is not allowed")
+
+    def start(self, tag: str, attributes: Mapping[str, str]) -> None:
+        if self._skipped_depth:
+            self._skipped_depth += 1
+            return
+
+        name = tag.rpartition("}")[2]
+        parent_name = self._path[-1] if self._path else None
+        match parent_name, name:
+            case ("trkseg", "trkpt") | ("rte", "rtept"):
+                self._add_point(attributes)
+                self._skipped_depth = 1
+            case ("gpx", "trk" | "rte") | ("trk", "trkseg"):
+                self._path.append(name)
+            case ("trk" | "rte", "name"):
+                self._text_parts = []
+                self._path.append(name)
+            case (None, _):
+                _check_root_name(name)
+                self.has_root = True
+                self._path.append(name)
+            case _:
+                self.document.has_waypoints |= name == "wpt"
+                self._skipped_depth = 1
+
+    def data(self, text: str) -> None:
+        if self._text_parts is not None:
+            self._text_parts.append(text)
+
+    def end(self, _tag: str) -> None:
+        if self._skipped_depth:
+            self._skipped_depth -= 1
+            return
+
+        match self._path.pop():
+            case "trkseg":
+                self._finish_segment()
+            case "name":
+                self._track.name = "".join(self._text_parts or [])
+                self._text_parts = None
+            case "trk":
+                self._finish_track(self.document.tracks)
+            case "rte":
+                self._finish_segment()
+                self._finish_track(self.document.routes)
+
+    def close(self) -> None:
+        """Required by lxml's target interface."""
+
+    def _add_point(self, attributes: Mapping[str, str]) -> None:
+        self._point_count += 1
+        if self._point_count > MAX_GPX_POINT_COUNT:
+            message = f"The file has more than {MAX_GPX_POINT_COUNT} points"
+            raise GpxError(GpxErrorCause.TOO_MANY_POINTS, message)
+        try:
+            self._segment.append(_parse_coordinate(attributes))
+        except (KeyError, ValueError) as error:
+            message = f"Point {self._point_count} needs lat in [-90, 90] and lon in [-180, 180]"
+            raise GpxError(GpxErrorCause.INVALID_COORDINATES, message) from error
+
+    def _finish_segment(self) -> None:
+        if self._segment:
+            self._track.segments.append(self._segment)
+        self._segment = []
+
+    def _finish_track(self, destination: list[Track]) -> None:
+        if self._track.segments:
+            destination.append(self._track)
+        self._track = Track()
+
+
+def _check_root_name(name: str) -> None:
+    if name == "kml":
+        raise GpxError(GpxErrorCause.KML, "The root element is kml, expected gpx")
+    if name != "gpx":
+        raise GpxError(GpxErrorCause.NOT_GPX, "The root element is not gpx")
+
+
+def _parse_coordinate(attributes: Mapping[str, str]) -> Coordinate:
+    lat, lng = float(attributes["lat"]), float(attributes["lon"])
+    # NaN fails both comparisons.
+    if not (-90 <= lat <= 90 and -180 <= lng <= 180):
+        raise ValueError(f"lat {lat}, lon {lng} is out of range")
+    return Coordinate(lat, lng)
