@@ -1,0 +1,12 @@
+const { configureGlobal } = require('fast-check');
+
+configureGlobal({ seed: 20270313 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
