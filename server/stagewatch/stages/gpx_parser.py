@@ -1,6 +1,7 @@
 """Reads the tracks and routes of a GPX document."""
 
 import codecs
+import re
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from enum import StrEnum
@@ -30,6 +31,10 @@ class GpxError(Exception):
         self.cause = cause
 
 
+class _InvalidPointError(Exception):
+    pass
+
+
 @dataclass
 class Track:
     """A `trk` or `rte` element. No segment is empty."""
@@ -56,21 +61,22 @@ def parse_gpx(content: bytes) -> GpxDocument:
     parser = etree.XMLParser(target=target, resolve_entities=False, no_network=True)
     try:
         etree.fromstring(content, parser)
-    except etree.XMLSyntaxError as error:
-        raise _classify_syntax_error(error, content, has_root=target.has_root) from error
+    except (etree.XMLSyntaxError, _InvalidPointError) as error:
+        raise _classify_error(error, content) from error
     return target.document
 
 
-def _classify_syntax_error(
-    error: etree.XMLSyntaxError, content: bytes, *, has_root: bool
-) -> GpxError:
-    # Dropping NUL bytes lets ASCII markup match in UTF-16 as well.
-    markup = content.replace(b"\0", b"")
-    if not has_root and b"gpx" not in markup[:1024]:
+def _classify_error(error: Exception, content: bytes) -> GpxError:
+    """Truncation takes precedence, because a point cut off mid-tag is also an invalid point."""
+    # Only the ASCII markup matters here. Without NUL bytes it reads the same in UTF-16.
+    markup = content.decode("ascii", errors="ignore").replace("\0", "")
+    if not markup.startswith("<"):
         return GpxError(GpxErrorCause.NOT_GPX, "The file is not XML")
-    if b"gpx>" not in markup[-1024:]:
+    if not re.search(r"</(\w+:)?gpx\s*>", markup):
         return GpxError(GpxErrorCause.TRUNCATED, "The file ends before the closing gpx tag")
-    return GpxError(GpxErrorCause.MALFORMED, f"The file is not well-formed XML: {error.msg}")
+    if isinstance(error, _InvalidPointError):
+        return GpxError(GpxErrorCause.INVALID_COORDINATES, str(error))
+    return GpxError(GpxErrorCause.MALFORMED, f"The file is not well-formed XML: {error}")
 
 
 class _GpxParserTarget:
@@ -78,7 +84,6 @@ class _GpxParserTarget:
 
     def __init__(self) -> None:
         self.document = GpxDocument()
-        self.has_root = False
         self._path: list[str] = []
         # Positive inside an element whose children are ignored: a point, metadata or extensions.
         self._skipped_depth = 0
@@ -110,7 +115,6 @@ class _GpxParserTarget:
                 self._path.append(name)
             case (None, _):
                 _check_root_name(name)
-                self.has_root = True
                 self._path.append(name)
             case _:
                 self.document.has_waypoints |= name == "wpt"
@@ -149,7 +153,7 @@ class _GpxParserTarget:
             self._segment.append(_parse_coordinate(attributes))
         except (KeyError, ValueError) as error:
             message = f"Point {self._point_count} needs lat in [-90, 90] and lon in [-180, 180]"
-            raise GpxError(GpxErrorCause.INVALID_COORDINATES, message) from error
+            raise _InvalidPointError(message) from error
 
     def _finish_segment(self) -> None:
         if self._segment:
