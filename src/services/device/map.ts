@@ -26,6 +26,9 @@ export type MapCamera =
   /** The user controls the camera. */
   | { mode: 'free' };
 
+export type MapEdgeInsets = { top: number; right: number; bottom: number; left: number };
+
+/** Memoise `routes` and `pins`: the map lays them out again whenever their identity changes. */
 export type RouteMapProps = {
   routes: MapRoute[];
   /** `distance` draws Start, Finish and km markers; `label` draws each route's label. */
@@ -34,8 +37,8 @@ export type RouteMapProps = {
   userPosition?: (Coordinate & { heading: number | null }) | null;
   camera: MapCamera;
   /** The parts of the map that panels and buttons cover, in dp. */
-  edgeInsets?: { top: number; right: number; bottom: number; left: number };
-  /** Called when the user pans or zooms. Without it the map ignores gestures. */
+  edgeInsets?: MapEdgeInsets;
+  /** Called when the user pans or zooms; set `camera` to `free`. Without it the map ignores gestures. */
   onUserMove?: () => void;
   /** Receives several ids when the pressed pins overlap. */
   onPinPress?: (pinIds: string[]) => void;
