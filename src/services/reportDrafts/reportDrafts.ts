@@ -1,0 +1,135 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { PhotoStorage } from '../device';
+import { createRecordStorage, type KeyValueStorage } from '../recordStorage';
+import type { ReportQueue } from '../reportQueue/types';
+import type { LocationTracker } from '../tracking/types';
+import { capturePosition, isCurrentPosition } from './capturePosition';
+import { buildPayload, DEFAULT_FIELDS } from './draftRules';
+import type { DraftsState, ReportDraft, ReportDrafts } from './types';
+
+const FIX_TIMEOUT_MS = 5_000;
+
+type Dependencies = {
+  storage: KeyValueStorage;
+  photoStorage: Pick<PhotoStorage, 'deletePhoto'>;
+  trackerStore: LocationTracker['store'];
+  reportQueue: Pick<ReportQueue, 'store' | 'addReport'>;
+  createId: () => string;
+};
+
+/** A draft works from memory, so a storage failure must never interrupt a report. */
+function ignoreFailure(operation: Promise<unknown>) {
+  operation.catch(() => undefined);
+}
+
+export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
+  const { storage, photoStorage, trackerStore, reportQueue, createId } = dependencies;
+  const recordStorage = createRecordStorage<ReportDraft>(storage, 'report-draft');
+  const store = createStore<DraftsState>(() => ({ drafts: [] }));
+
+  const findDraft = (draftId: string) => store.getState().drafts.find(({ id }) => id === draftId);
+
+  function evictDraft(draftId: string) {
+    store.setState(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) }));
+  }
+
+  function saveDraft(draft: ReportDraft) {
+    store.setState(({ drafts }) => ({
+      drafts: [...drafts.filter(({ id }) => id !== draft.id), draft],
+    }));
+    ignoreFailure(recordStorage.write(draft));
+  }
+
+  function updateDraft(draftId: string, changes: Partial<ReportDraft>) {
+    const draft = findDraft(draftId);
+    if (draft) saveDraft({ ...draft, ...changes });
+  }
+
+  function deletePhoto(draft: ReportDraft | undefined) {
+    if (draft?.photoFileName) ignoreFailure(photoStorage.deletePhoto(draft.photoFileName));
+  }
+
+  function getTrackedPosition(stageId: string) {
+    const tracker = trackerStore.getState();
+    return tracker.stageId === stageId ? tracker.position : null;
+  }
+
+  function waitForFix({ id, stageId }: ReportDraft) {
+    const deadlineMs = Date.now() + FIX_TIMEOUT_MS;
+    const timer = setTimeout(stopWaiting, FIX_TIMEOUT_MS);
+    const unsubscribe = trackerStore.subscribe(() => {
+      const nowMs = Date.now();
+      // Android pauses timers in the background, and a late fix would be from another place.
+      if (nowMs > deadlineMs) return stopWaiting();
+
+      const trackedPosition = getTrackedPosition(stageId);
+      const position = capturePosition(trackedPosition, nowMs);
+      if (position) updateDraft(id, { position });
+      if (isCurrentPosition(trackedPosition, nowMs)) stopWaiting();
+    });
+
+    function stopWaiting() {
+      clearTimeout(timer);
+      unsubscribe();
+      updateDraft(id, { isAwaitingFix: false });
+    }
+  }
+
+  return {
+    store,
+    async load() {
+      const { records } = await recordStorage.readAll();
+      const queuedIds = new Set(reportQueue.store.getState().entries.map(({ id }) => id));
+      for (const draft of records) {
+        // A process that was killed during Send leaves the report in both stores.
+        if (queuedIds.has(draft.id)) ignoreFailure(recordStorage.remove(draft));
+        else if (!findDraft(draft.id)) saveDraft({ ...draft, isAwaitingFix: false });
+      }
+    },
+    start({ stage, ...context }) {
+      const nowMs = Date.now();
+      const trackedPosition = getTrackedPosition(stage.id);
+      const draft: ReportDraft = {
+        ...context,
+        id: createId(),
+        stageId: stage.id,
+        stageLengthM: stage.lengthM,
+        createdAt: new Date(nowMs).toISOString(),
+        position: capturePosition(trackedPosition, nowMs),
+        isAwaitingFix: !isCurrentPosition(trackedPosition, nowMs),
+        fields: DEFAULT_FIELDS,
+        photoFileName: null,
+      };
+      saveDraft(draft);
+      if (draft.isAwaitingFix) waitForFix(draft);
+      return draft.id;
+    },
+    setFields: (draftId, fields) => updateDraft(draftId, { fields }),
+    setPhoto(draftId, photoFileName) {
+      deletePhoto(findDraft(draftId));
+      updateDraft(draftId, { photoFileName });
+    },
+    send(draftId) {
+      const draft = findDraft(draftId);
+      if (!draft) return;
+      evictDraft(draftId);
+
+      const { userId, eventId, stageLabel, timezone, photoFileName } = draft;
+      const report = { userId, eventId, stageLabel, timezone, photoFileName };
+      // The stored draft is the only durable copy until the queue has stored the report.
+      ignoreFailure(
+        reportQueue
+          .addReport({ ...report, payload: buildPayload(draft) })
+          .then((isStored) => (isStored ? recordStorage.remove(draft) : undefined)),
+      );
+    },
+    discard(draftId) {
+      const draft = findDraft(draftId);
+      if (!draft) return;
+      evictDraft(draftId);
+      deletePhoto(draft);
+      ignoreFailure(recordStorage.remove(draft));
+    },
+  };
+}
