@@ -1,0 +1,45 @@
+"""Validation of the current request's body."""
+
+from typing import TypeVar
+
+from flask import request
+from pydantic import BaseModel, ValidationError
+
+from stagewatch.errors import ApiError, ErrorCode
+
+MEGABYTE = 1024 * 1024
+MAX_JSON_BYTES = 64 * 1024
+# Allowance for the boundaries and text fields beside the file in a multipart body.
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
+
+
+def parse_json_body(model: type[ModelT]) -> ModelT:
+    data = request.get_data()
+    # Werkzeug truncates a chunked body at MAX_CONTENT_LENGTH instead of raising.
+    if len(data) > MAX_JSON_BYTES:
+        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"The body exceeds {MAX_JSON_BYTES} bytes")
+    try:
+        return model.model_validate_json(data, strict=True)
+    except ValidationError as error:
+        raise convert_validation_error(error) from None
+
+
+def parse_multipart_body(model: type[ModelT], max_file_bytes: int) -> ModelT:
+    request.max_content_length = max_file_bytes + MULTIPART_OVERHEAD_BYTES
+    files = {name: file.read() for name, file in request.files.items()}
+    if any(len(content) > max_file_bytes for content in files.values()):
+        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"The file exceeds {max_file_bytes} bytes")
+    try:
+        return model.model_validate(request.form.to_dict() | files)
+    except ValidationError as error:
+        raise convert_validation_error(error) from None
+
+
+def convert_validation_error(error: ValidationError) -> ApiError:
+    details = error.errors(include_input=False)
+    fields = {str(detail["loc"][0]): detail["msg"] for detail in details if detail["loc"]}
+    if not fields:
+        return ApiError(ErrorCode.MALFORMED_REQUEST, details[0]["msg"])
+    return ApiError(ErrorCode.INVALID_INPUT, f"Invalid fields: {', '.join(fields)}", fields)

@@ -1,0 +1,43 @@
+"""Authorisation: every row is reached through the caller's membership of the row's event."""
+
+from collections.abc import Set
+from typing import Protocol, TypeVar
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from stagewatch.auth.sessions import Caller
+from stagewatch.database import db
+from stagewatch.errors import ApiError, ErrorCode
+from stagewatch.memberships.models import MembershipRow
+from stagewatch.memberships.roles import ALL_ROLES, Role
+
+
+class EventScopedRow(Protocol):
+    event_id: Mapped[UUID]
+
+
+RowT = TypeVar("RowT", bound=EventScopedRow)
+
+
+def require_membership(
+    caller: Caller, event_id: UUID, roles: Set[Role] = ALL_ROLES
+) -> MembershipRow:
+    """Return the caller's active membership of `event_id`, which must have one of `roles`."""
+    membership = db.session.get(MembershipRow, (event_id, caller.user_id))
+    if membership is None or not membership.active:
+        raise ApiError(ErrorCode.NOT_MEMBER, f"The caller is not a member of event {event_id}")
+    if membership.role not in roles:
+        message = f"Role {membership.role} is not one of: {', '.join(sorted(roles))}"
+        raise ApiError(ErrorCode.FORBIDDEN, message)
+    return membership
+
+
+def load_authorized_row(
+    caller: Caller, model: type[RowT], primary_key: UUID | str, roles: Set[Role] = ALL_ROLES
+) -> tuple[RowT, MembershipRow]:
+    """Return the row and the caller's membership of its event, which must have one of `roles`."""
+    row = db.session.get(model, primary_key)
+    if row is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"No {model.__name__} has this identifier")
+    return row, require_membership(caller, row.event_id, roles)

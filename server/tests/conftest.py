@@ -1,0 +1,105 @@
+import json
+import os
+
+import psycopg
+import pytest
+
+from dev.database import DEFAULT_DATABASE_URL, create_temporary_database
+from stagewatch.app import create_app
+from stagewatch.config import Settings
+from stagewatch.database import Base, db
+from stagewatch.live.notifications import CHANNEL, NOTIFICATION_ADAPTER, Broadcast
+from tests.factories import Factory
+
+
+class RecordingMailer:
+    def __init__(self):
+        self.codes_by_email = {}
+
+    def send_sign_in_code(self, email, code):
+        self.codes_by_email[email] = code
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    server_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    with create_temporary_database(server_url) as database_url:
+        yield Settings(
+            database_url=database_url,
+            secret_key="a secret key for tests, 32 characters or more",
+            photo_directory=tmp_path_factory.mktemp("photos"),
+        )
+
+
+@pytest.fixture(scope="session")
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture(scope="session")
+def app(settings, mailer):
+    app = create_app(settings, mailer)
+    yield app
+    with app.app_context():
+        db.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def database(settings):
+    """A connection for direct SQL."""
+    with psycopg.connect(settings.database_url, autocommit=True) as connection:
+        yield connection
+
+
+@pytest.fixture
+def factory(app, database):
+    """A row factory on an empty database."""
+    tables = reversed(Base.metadata.sorted_tables)
+    database.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
+    return Factory(app)
+
+
+@pytest.fixture
+def anonymous_client(factory):
+    return factory.app.test_client(use_cookies=False)
+
+
+@pytest.fixture
+def event(factory):
+    return factory.create_event()
+
+
+@pytest.fixture
+def stage(factory, event):
+    return factory.create_stage(event)
+
+
+@pytest.fixture
+def hq(factory, event):
+    return factory.create_member(event, "HQ")
+
+
+@pytest.fixture
+def crew(factory, event):
+    return factory.create_member(event, "CC")
+
+
+@pytest.fixture
+def read_messages(settings):
+    """A function that returns the live messages committed since its previous call."""
+    with psycopg.connect(settings.database_url, autocommit=True) as connection:
+        connection.execute(f"LISTEN {CHANNEL}")
+
+        def read_messages():
+            # Notifications arrive in commit order, so an empty one marks the end.
+            connection.execute(f"NOTIFY {CHANNEL}")
+            messages = []
+            for notify in connection.notifies():
+                if not notify.payload:
+                    break
+                notification = NOTIFICATION_ADAPTER.validate_json(notify.payload)
+                if isinstance(notification, Broadcast):
+                    messages.append(json.loads(notification.text))
+            return messages
+
+        yield read_messages
