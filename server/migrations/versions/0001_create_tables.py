@@ -59,6 +59,31 @@ def upgrade() -> None:
     )
     op.create_index("ix_sessions_user_id", "sessions", ["user_id"])
     op.create_table(
+        "invites",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.String(20), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.Column("revoked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name="fk_invites_event_id"),
+        sa.ForeignKeyConstraint(["used_by"], ["users.id"], name="fk_invites_used_by"),
+        sa.PrimaryKeyConstraint("code", name="pk_invites"),
+    )
+    op.create_index("ix_invites_event_id", "invites", ["event_id"])
+    op.create_table(
+        "memberships",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.String(20), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name="fk_memberships_event_id"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name="fk_memberships_user_id"),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name="pk_memberships"),
+    )
+    op.create_index("ix_memberships_user_id", "memberships", ["user_id"])
+    op.create_table(
         "stages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -219,6 +244,8 @@ def downgrade() -> None:
     op.drop_table("clearance_requests")
     op.drop_table("clearance_overrides")
     op.drop_table("stages")
+    op.drop_table("memberships")
+    op.drop_table("invites")
     op.drop_table("sessions")
     op.drop_table("events")
     op.drop_table("users")
