@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { colors, spacing, touchTarget, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> & {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Colours the icon tile. `danger` also colours the title. */
+  tone?: Tone;
+  /** Takes the position of the icon tile. */
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; pass null for neither. */
+  trailing?: ReactNode;
+  isTitleBold?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+};
+
+/** One row of a `RowGroup`. */
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  isTitleBold,
+  isDisabled,
+  onPress,
+  ...accessibilityProps
+}: RowProps): ReactElement {
+  const hasChevron = onPress !== undefined && trailing === undefined;
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.texts}>
+        <Text isBold={isTitleBold} tone={tone === 'danger' ? 'danger' : 'primary'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" color={colors.textSecondary} /> : trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: touchTarget.gloved,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  disabled: { opacity: 0.45 },
+});

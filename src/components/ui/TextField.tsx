@@ -1,0 +1,118 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { colors, fonts, radius, spacing, touchTarget, typography } from '../../theme';
+import { ErrorText } from './ErrorText';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = Omit<TextInputProps, 'style'> & {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  hint?: string;
+  icon?: IconName;
+  /** Shows the length of `value` against `maxLength`. */
+  hasCounter?: boolean;
+  isGloved?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  icon,
+  hasCounter,
+  isGloved,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: Props): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const { value = '', maxLength, multiline } = inputProps;
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text variant="label" tone="secondary" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
+        {icon && <Icon name={icon} color={colors.textSecondary} />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, isGloved && styles.glovedInput, multiline && styles.multilineInput]}
+        />
+      </View>
+      <ErrorText message={error} />
+      {hint && !error ? (
+        <Text variant="caption" tone="secondary">
+          {hint}
+        </Text>
+      ) : null}
+      {hasCounter && (
+        <Text variant="caption" tone="secondary" isTabular style={styles.counter}>
+          {`${value.length}/${maxLength}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const BORDER_WIDTH_DP = 2;
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg - BORDER_WIDTH_DP,
+    borderRadius: radius.control,
+    borderWidth: BORDER_WIDTH_DP,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  focusedBox: { borderColor: colors.accent, backgroundColor: colors.card },
+  invalidBox: { borderColor: colors.danger },
+  // No lineHeight: iOS misaligns single-line input text that has one. The box shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 56 - 2 * BORDER_WIDTH_DP,
+    paddingHorizontal: 0,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  glovedInput: { minHeight: touchTarget.gloved - 2 * BORDER_WIDTH_DP },
+  multilineInput: { minHeight: 88, paddingVertical: 14, textAlignVertical: 'top' },
+  counter: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,21 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+/** Like `useIsFocused`, but true outside a navigator, where overlays and the crash screen render. */
+export function useIsScreenFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', listener);
+      const removeBlurListener = navigation?.addListener('blur', listener);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    [navigation],
+  );
+
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
