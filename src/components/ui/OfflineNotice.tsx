@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { formatTimeAgo } from '../../helpers/format';
+import { colors, radius, spacing, touchTarget } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const AGE_UPDATE_INTERVAL_MS = 15_000;
+
+type Props = {
+  /** The device time of the last successful fetch, such as a query's `dataUpdatedAt`. */
+  updatedAtMs: number;
+  onRetry?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Marks the data below it as cached and gives its age. */
+export function OfflineNotice({ updatedAtMs, onRetry, style }: Props): ReactElement {
+  const [nowMs, setNowMs] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), AGE_UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <View style={[styles.notice, style]}>
+      <Icon name="cloud-offline" color={colors.warning} />
+      <Text variant="label" tone="warning" style={styles.message}>
+        {`Offline. Last updated ${formatTimeAgo(nowMs - updatedAtMs)}.`}
+      </Text>
+      {onRetry && (
+        <Touchable onPress={() => onRetry()} style={styles.retry}>
+          <Text variant="label" tone="warning" isBold>
+            Retry
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touchTarget.standard,
+    paddingLeft: 14,
+    borderRadius: radius.control,
+    backgroundColor: colors.warningTint,
+  },
+  message: { flex: 1, padding: spacing.sm },
+  retry: { minHeight: touchTarget.standard, justifyContent: 'center', paddingHorizontal: 14 },
+});

@@ -1,0 +1,51 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+
+import { getErrorText } from '../../lib/errorText';
+import { ErrorState } from './ErrorState';
+import { OfflineNotice } from './OfflineNotice';
+import { SkeletonList } from './Skeleton';
+
+const NO_SIGNAL_TEXT = 'No signal. This loads as soon as it returns.';
+
+type Props<Data> = {
+  query: UseQueryResult<Data>;
+  /** The heading of the error state, such as "Can’t load the stages". */
+  errorTitle: string;
+  skeleton?: ReactNode;
+  /** Shows the offline notice even though the last fetch succeeded. */
+  isOffline?: boolean;
+  children: (data: Data) => ReactNode;
+};
+
+/** Calls `children` only with loaded data, so that an empty state never stands for a failure. */
+export function QueryView<Data>({
+  query,
+  errorTitle,
+  skeleton = <SkeletonList />,
+  isOffline,
+  children,
+}: Props<Data>): ReactElement {
+  const hasFailed = query.isError || query.isPaused;
+  const refetchData = (): void => void query.refetch();
+
+  if (query.data !== undefined) {
+    return (
+      <>
+        {(hasFailed || isOffline) && (
+          <OfflineNotice updatedAtMs={query.dataUpdatedAt} onRetry={refetchData} />
+        )}
+        {children(query.data)}
+      </>
+    );
+  }
+  if (!hasFailed) return <>{skeleton}</>;
+  return (
+    <ErrorState
+      title={errorTitle}
+      message={query.isError ? getErrorText(query.error) : NO_SIGNAL_TEXT}
+      isRetrying={query.isFetching}
+      onRetry={refetchData}
+    />
+  );
+}
