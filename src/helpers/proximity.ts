@@ -1,0 +1,89 @@
+import type { Coordinate } from '../lib/position';
+import type { Incident, RoutePoint } from '../services/api/types';
+import { measureBearing, measureDistance, toRadians } from './geometry';
+import type { Movement, MovementStep, RoutePosition } from './movement';
+import { findRoutePasses, OFF_ROUTE_OFFSET_M } from './routePasses';
+
+/** Passes this close to each other can be the same road. */
+const SAME_ROAD_MARGIN_M = 15;
+
+export type Hazard = Coordinate & {
+  incident: Incident;
+  /** One distance per lap that passes the hazard. Empty when it is off route. */
+  routeDistancesM: number[];
+};
+
+export type HazardAhead = {
+  incident: Incident;
+  /** By road while the user follows the route, otherwise in a straight line. */
+  distanceM: number;
+};
+
+/** An acknowledged incident is still a hazard; only resolving it ends that. */
+export function isActiveHazard(incident: Incident): boolean {
+  return incident.isHazard && incident.status !== 'resolved';
+}
+
+/** `routePoints` is empty while the route has not loaded. */
+export function locateHazards(incidents: Incident[], routePoints: RoutePoint[]): Hazard[] {
+  return incidents.filter(isActiveHazard).flatMap((incident) => {
+    const { lat, lng, distanceFromStartM } = incident;
+    if (lat === null || lng === null) return [];
+
+    const routeDistancesM = findRoutePasses(routePoints, { lat, lng }, SAME_ROAD_MARGIN_M)
+      .filter((pass) => pass.offsetM <= OFF_ROUTE_OFFSET_M)
+      .map((pass) => pass.distanceFromStartM);
+    // The reporter's km can name a hairpin leg other than the one nearest to their fix.
+    if (routeDistancesM.length > 0 && distanceFromStartM !== null) {
+      routeDistancesM.push(distanceFromStartM);
+    }
+    return { incident, lat, lng, routeDistancesM };
+  });
+}
+
+type ProximityInput = {
+  hazards: Hazard[];
+  position: RoutePosition;
+  movement: Movement;
+  alertRadiusM: number;
+  /** The previous result. A user who stops keeps these hazards and gains no others. */
+  previousHazardsAhead: HazardAhead[];
+};
+
+/** Returns the hazards within the radius that the user is moving toward, nearest first. */
+export function findHazardsAhead({
+  hazards,
+  position,
+  movement,
+  alertRadiusM,
+  previousHazardsAhead,
+}: ProximityInput): HazardAhead[] {
+  const { lastStep, isMoving } = movement;
+  if (!lastStep) return [];
+
+  const previousIds = new Set(previousHazardsAhead.map(({ incident }) => incident.id));
+  return hazards
+    .filter((hazard) => isMoving || previousIds.has(hazard.incident.id))
+    .filter((hazard) => measureDistance(position.fix, hazard) <= alertRadiusM)
+    .map((hazard) => ({
+      incident: hazard.incident,
+      distanceM: measureSignedDistance(hazard, position, lastStep),
+    }))
+    .filter(({ distanceM }) => distanceM > 0)
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
+
+/** Positive when the hazard is ahead, negative when it is behind. */
+function measureSignedDistance(hazard: Hazard, position: RoutePosition, step: MovementStep): number {
+  const { fix, distanceFromStartM } = position;
+  const { routeDirection } = step;
+  if (routeDirection === null || distanceFromStartM === null || !hazard.routeDistancesM.length) {
+    const alignment = Math.cos(toRadians(measureBearing(fix, hazard) - step.bearing));
+    return measureDistance(fix, hazard) * Math.sign(alignment);
+  }
+
+  // Only the nearest pass counts: a hazard just passed is not ahead because of the next lap.
+  return hazard.routeDistancesM
+    .map((routeDistanceM) => (routeDistanceM - distanceFromStartM) * routeDirection)
+    .reduce((first, second) => (Math.abs(second) < Math.abs(first) ? second : first));
+}
