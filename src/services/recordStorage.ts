@@ -1,12 +1,7 @@
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage } from './storage';
 
 /** Increment it with any change to a stored shape, and keep reading the earlier versions. */
 const FORMAT_VERSION = 1;
-
-export type KeyValueStorage = Pick<
-  AsyncStorageStatic,
-  'getAllKeys' | 'getItem' | 'setItem' | 'removeItem'
->;
 
 export type RecordKey = { userId: string; id: string };
 

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { PhotoStorage } from '../device';
-import { createRecordStorage, type KeyValueStorage } from '../recordStorage';
+import { createRecordStorage } from '../recordStorage';
 import type { ReportQueue } from '../reportQueue/types';
+import { type KeyValueStorage, logStorageError } from '../storage';
 import type { LocationTracker } from '../tracking/types';
 import { capturePosition, isCurrentPosition } from './capturePosition';
 import { buildPayload, DEFAULT_FIELDS } from './draftRules';
@@ -18,11 +19,7 @@ type Dependencies = {
   createId: () => string;
 };
 
-/** A draft works from memory, so a storage failure must never interrupt a report. */
-function ignoreFailure(operation: Promise<unknown>) {
-  operation.catch(() => undefined);
-}
-
+/** A draft works from memory, so a storage failure is logged and never interrupts a report. */
 export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
   const { storage, photoStorage, trackerStore, reportQueue, createId } = dependencies;
   const recordStorage = createRecordStorage<ReportDraft>(storage, 'report-draft');
@@ -38,7 +35,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
     store.setState(({ drafts }) => ({
       drafts: [...drafts.filter(({ id }) => id !== draft.id), draft],
     }));
-    ignoreFailure(recordStorage.write(draft));
+    recordStorage.write(draft).catch(logStorageError);
   }
 
   function updateDraft(draftId: string, changes: Partial<ReportDraft>) {
@@ -47,7 +44,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
   }
 
   function deletePhoto(draft: ReportDraft | undefined) {
-    if (draft?.photoFileName) ignoreFailure(photoStorage.deletePhoto(draft.photoFileName));
+    if (draft?.photoFileName) photoStorage.deletePhoto(draft.photoFileName).catch(logStorageError);
   }
 
   function getTrackedPosition(stageId: string) {
@@ -83,7 +80,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
       const queuedIds = new Set(reportQueue.store.getState().entries.map(({ id }) => id));
       for (const draft of records) {
         // A process that was killed during Send leaves the report in both stores.
-        if (queuedIds.has(draft.id)) ignoreFailure(recordStorage.remove(draft));
+        if (queuedIds.has(draft.id)) recordStorage.remove(draft).catch(logStorageError);
         else if (!findDraft(draft.id)) saveDraft({ ...draft, isAwaitingFix: false });
       }
     },
@@ -118,18 +115,17 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
       const { userId, eventId, stageLabel, timezone, photoFileName } = draft;
       const report = { userId, eventId, stageLabel, timezone, photoFileName };
       // The stored draft is the only durable copy until the queue has stored the report.
-      ignoreFailure(
-        reportQueue
+      reportQueue
           .addReport({ ...report, payload: buildPayload(draft) })
-          .then((isStored) => (isStored ? recordStorage.remove(draft) : undefined)),
-      );
+          .then((isStored) => (isStored ? recordStorage.remove(draft) : undefined))
+          .catch(logStorageError);
     },
     discard(draftId) {
       const draft = findDraft(draftId);
       if (!draft) return;
       evictDraft(draftId);
       deletePhoto(draft);
-      ignoreFailure(recordStorage.remove(draft));
+      recordStorage.remove(draft).catch(logStorageError);
     },
   };
 }

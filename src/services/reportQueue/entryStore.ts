@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createRecordStorage, type KeyValueStorage, type RecordKey } from '../recordStorage';
+import { createRecordStorage, type RecordKey } from '../recordStorage';
+import type { KeyValueStorage } from '../storage';
 import type { QueueEntry, QueueState } from './types';
 
 export type EntryStore = {
