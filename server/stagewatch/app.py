@@ -12,6 +12,7 @@ from stagewatch.database import ENGINE_OPTIONS, db, get_engine_url
 from stagewatch.dependencies import Dependencies, set_dependencies
 from stagewatch.errors import register_error_handlers
 from stagewatch.events import routes as event_routes
+from stagewatch.help import routes as help_routes
 from stagewatch.incidents import routes as incident_routes
 from stagewatch.memberships import routes as membership_routes
 from stagewatch.stages import routes as stage_routes
@@ -39,4 +40,5 @@ def create_app(settings: Settings, mailer: Mailer) -> Flask:
     register_error_handlers(app)
     for blueprint in API_BLUEPRINTS:
         app.register_blueprint(blueprint)
+    app.register_blueprint(help_routes.blueprint)
     return app
