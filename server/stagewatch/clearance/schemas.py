@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from stagewatch.api.schemas import NoNulCharacter, Note, Schema
 from stagewatch.clearance.models import ClearanceState, RejectionReason
@@ -22,6 +22,11 @@ class ClearanceOverrideCreate(Schema):
     reason: Annotated[
         str, StringConstraints(strip_whitespace=True, min_length=1, max_length=280), NoNulCharacter
     ]
+    incident_ids: set[UUID] | None = Field(
+        None,
+        description="The blocking incidents that HQ was shown. If another one blocks the stage, "
+        "the override is refused with clearance_blocked.",
+    )
 
 
 class ClearanceRequest(Schema):

@@ -38,6 +38,11 @@ def measure_cumulative_distances(coordinates: Sequence[Coordinate]) -> list[floa
     return list(accumulate(starmap(measure_distance, pairwise(coordinates)), initial=0.0))
 
 
+def get_route_length(route_points: Sequence[RoutePoint]) -> int:
+    """Return the length in whole metres."""
+    return round(route_points[-1]["distance_m"])
+
+
 def reverse_route(route_points: Sequence[RoutePoint]) -> list[RoutePoint]:
     """Return the route from finish to start, with distances measured from the new start."""
     length_m = route_points[-1]["distance_m"]

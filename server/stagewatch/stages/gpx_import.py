@@ -8,6 +8,7 @@ from stagewatch.stages.geometry import (
     DISTANCE_DECIMALS,
     Coordinate,
     RoutePoint,
+    get_route_length,
     measure_cumulative_distances,
     measure_distance,
 )
@@ -73,16 +74,17 @@ def _build_route(track: Track) -> ImportedRoute:
     # `groupby` drops the repeated points that a stationary recorder writes.
     coordinates = [coordinate for coordinate, _ in groupby(chain(*track.segments))]
     distances_m = measure_cumulative_distances(coordinates)
+    route_points = [
+        RoutePoint(
+            lat=round(coordinates[index].lat, COORDINATE_DECIMALS),
+            lng=round(coordinates[index].lng, COORDINATE_DECIMALS),
+            distance_m=round(distances_m[index], DISTANCE_DECIMALS),
+        )
+        for index in select_point_indices(coordinates, distances_m)
+    ]
     return ImportedRoute(
         name=" ".join(track.name.strip()[:MAX_ROUTE_NAME_LENGTH].split()) or None,
-        length_m=round(distances_m[-1]),
+        length_m=get_route_length(route_points),
         max_gap_m=round(_measure_max_gap(track.segments)),
-        route_points=[
-            RoutePoint(
-                lat=round(coordinates[index].lat, COORDINATE_DECIMALS),
-                lng=round(coordinates[index].lng, COORDINATE_DECIMALS),
-                distance_m=round(distances_m[index], DISTANCE_DECIMALS),
-            )
-            for index in select_point_indices(coordinates, distances_m)
-        ],
+        route_points=route_points,
     )
