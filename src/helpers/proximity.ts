@@ -74,7 +74,11 @@ export function findHazardsAhead({
 }
 
 /** Positive when the hazard is ahead, negative when it is behind. */
-function measureSignedDistance(hazard: Hazard, position: RoutePosition, step: MovementStep): number {
+function measureSignedDistance(
+  hazard: Hazard,
+  position: RoutePosition,
+  step: MovementStep,
+): number {
   const { fix, distanceFromStartM } = position;
   const { routeDirection } = step;
   if (routeDirection === null || distanceFromStartM === null || !hazard.routeDistancesM.length) {

@@ -24,7 +24,7 @@ const U_TURN_COST = 8;
 const RUNNER_UP_COST = 0.3;
 /** Without history, prefer the stage direction, then the first lap. */
 const INITIAL_REVERSE_COST = 2;
-const INITIAL_LATER_PASS_COST = 1;
+const INITIAL_LATER_PASS_COST = 0.5;
 
 const DIRECTIONS = [1, -1] as const;
 
