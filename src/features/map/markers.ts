@@ -25,8 +25,39 @@ export type DistanceMarker = MarkerBase & { kind: 'distance'; distanceKm: number
 
 export type MapMarker = PinMarker | LabelMarker | DistanceMarker;
 
-/** The box of a pin or the user's marker, including its halo. */
+/** The box of a pulsing pin or the user's marker, including its halo. */
 export const HALO_SIZE: Size = { width: 80, height: 80 };
+/** The box of any other pin, including its count badge and dashed ring. */
+export const PIN_BOX_SIZE: Size = { width: 60, height: 52 };
 export const PIN_SIZE_DP = 36;
 export const LABEL_HEIGHT_DP = 26;
 export const DISTANCE_MARKER_SIZE_DP = 24;
+
+/** A marker's visible area, centred on `x` and `y`, in dp from the world's origin. */
+export type Footprint = Point & Size;
+
+const MARKER_GAP_DP = 3;
+
+export function getFootprint(marker: MapMarker, scale: number): Footprint {
+  const x = marker.point.x * scale;
+  const y = marker.point.y * scale;
+  switch (marker.kind) {
+    case 'pin':
+      return { x, y, width: PIN_SIZE_DP, height: PIN_SIZE_DP };
+    case 'label':
+      return { x, y: y + marker.offsetY, width: marker.size.width, height: LABEL_HEIGHT_DP };
+    case 'distance':
+      return { x, y, ...marker.size };
+  }
+}
+
+export function hasCollision(marker: MapMarker, others: MapMarker[], scale: number): boolean {
+  const footprint = getFootprint(marker, scale);
+  return others.some((otherMarker) => {
+    const other = getFootprint(otherMarker, scale);
+    return (
+      Math.abs(footprint.x - other.x) < (footprint.width + other.width) / 2 + MARKER_GAP_DP &&
+      Math.abs(footprint.y - other.y) < (footprint.height + other.height) / 2 + MARKER_GAP_DP
+    );
+  });
+}

@@ -1,3 +1,4 @@
+import { clamp, METERS_PER_DEGREE, toRadians } from '../../helpers/geometry';
 import type { Coordinate } from '../../lib/position';
 
 export type Point = { x: number; y: number };
@@ -10,7 +11,7 @@ const MAX_LATITUDE = 85.051129;
 
 /** Projects to Web Mercator world coordinates: 0 to 1 on both axes, with y growing southwards. */
 export function toWorldPoint({ lat, lng }: Coordinate): Point {
-  const latitudeRad = (clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
+  const latitudeRad = toRadians(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE));
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitudeRad)) / (2 * Math.PI) };
 }
 
@@ -28,6 +29,10 @@ export function getZoom(scale: number): number {
   return Math.log2(scale / WORLD_SIZE_DP);
 }
 
+export function getMetersPerDp(latitude: number, zoom: number): number {
+  return (360 * METERS_PER_DEGREE * Math.cos(toRadians(latitude))) / getScale(zoom);
+}
+
 /** Returns the bounds in world coordinates, or null when `coordinates` is empty. */
 export function getWorldBounds(coordinates: Coordinate[]): Bounds | null {
   if (coordinates.length === 0) return null;
@@ -42,8 +47,4 @@ export function getWorldBounds(coordinates: Coordinate[]): Bounds | null {
   const min = toWorldPoint(northWest);
   const max = toWorldPoint(southEast);
   return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
-}
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }

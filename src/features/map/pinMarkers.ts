@@ -1,5 +1,5 @@
 import type { MapPin } from '../../services/device';
-import { HALO_SIZE, type PinMarker } from './markers';
+import { HALO_SIZE, PIN_BOX_SIZE, type PinMarker } from './markers';
 import { getScale, toWorldPoint } from './mercator';
 import { createSpatialIndex } from './spatialIndex';
 
@@ -35,7 +35,7 @@ export function groupPins(pins: MapPin[], zoom: number): PinMarker[] {
       kind: 'pin',
       key: `pin:${pin.id}`,
       point,
-      size: HALO_SIZE,
+      size: pin.isPulsing ? HALO_SIZE : PIN_BOX_SIZE,
       leadPin: pin,
       pinIds: [pin.id],
     };

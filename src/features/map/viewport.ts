@@ -1,5 +1,6 @@
+import { clamp } from '../../helpers/geometry';
 import type { MapEdgeInsets } from '../../services/device';
-import { clampNumber, getScale, getZoom, type Bounds, type Point, type Size } from './mercator';
+import { getScale, getZoom, type Bounds, type Point, type Size } from './mercator';
 
 /** `center` is the world point in the middle of the view. */
 export type Viewport = { center: Point; zoom: number };
@@ -24,8 +25,8 @@ export function panViewport({ center, zoom }: Viewport, offset: Point): Viewport
   const scale = getScale(zoom);
   return {
     center: {
-      x: clampNumber(center.x - offset.x / scale, 0, 1),
-      y: clampNumber(center.y - offset.y / scale, 0, 1),
+      x: clamp(center.x - offset.x / scale, 0, 1),
+      y: clamp(center.y - offset.y / scale, 0, 1),
     },
     zoom,
   };
@@ -40,7 +41,7 @@ export function zoomViewport(
 ): Viewport {
   const offset = { x: anchor.x - size.width / 2, y: anchor.y - size.height / 2 };
   const { center } = panViewport(viewport, { x: -offset.x, y: -offset.y });
-  const zoom = clampNumber(viewport.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clamp(viewport.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
   return panViewport({ center, zoom }, offset);
 }
 
@@ -82,4 +83,13 @@ export function isInView(
     min.x <= size.width + marginDp &&
     min.y <= size.height + marginDp
   );
+}
+
+export function isPointInView(
+  { x, y }: Point,
+  viewport: Viewport,
+  size: Size,
+  marginDp: number,
+): boolean {
+  return isInView({ minX: x, minY: y, maxX: x, maxY: y }, viewport, size, marginDp);
 }

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { RouteMapProps } from '../../services/device';
+import { touchTarget } from '../../theme';
+import { describeMarker, getMarkerPressHandler } from './markerActions';
+import { HALO_SIZE, type MapMarker } from './markers';
+import { MarkerView } from './MarkerView';
+import { toWorldPoint, type Point, type Size } from './mercator';
+import { useMapMarkers } from './useMapMarkers';
+import { USER_MARKER_LABEL, UserMarker } from './UserMarker';
+import { isPointInView, toScreenPoint, type Viewport } from './viewport';
+
+type Props = RouteMapProps & { viewport: Viewport; size: Size };
+
+/** Positions with a transform, which needs no layout pass while the map moves. */
+function getBoxStyle({ x, y }: Point, { width, height }: Size): ViewStyle {
+  return {
+    width,
+    height,
+    transform: [{ translateX: x - width / 2 }, { translateY: y - height / 2 }],
+  };
+}
+
+/** The touch target covers the pin or label, not its halo or the space that it was shifted by. */
+function getTargetStyle(marker: MapMarker, point: Point): ViewStyle {
+  const isLabel = marker.kind === 'label';
+  return getBoxStyle(
+    { x: point.x, y: point.y + (isLabel ? marker.offsetY : 0) },
+    {
+      width: Math.max(isLabel ? marker.size.width : 0, touchTarget.standard),
+      height: touchTarget.standard,
+    },
+  );
+}
+
+/** Mounts only the markers in view, so their number is bounded by the screen's area. */
+export function MarkerLayer(props: Props): ReactElement {
+  const { viewport, size, userPosition } = props;
+  const markers = useMapMarkers(props, viewport.zoom).filter((marker) =>
+    isPointInView(marker.point, viewport, size, HALO_SIZE.width),
+  );
+
+  function renderMarker(marker: MapMarker): ReactElement {
+    const point = toScreenPoint(marker.point, viewport, size);
+    const onPress = getMarkerPressHandler(marker, props);
+    const targetStyle = getTargetStyle(marker, point);
+    const content = (
+      <View style={[styles.content, marker.kind === 'label' && { top: -marker.offsetY }]}>
+        <MarkerView marker={marker} isAnimated />
+      </View>
+    );
+    const accessibility = { accessible: true, 'aria-label': describeMarker(marker) };
+    return onPress ? (
+      <Pressable
+        key={marker.key}
+        role="button"
+        {...accessibility}
+        onPress={onPress}
+        style={({ pressed }) => [styles.box, targetStyle, pressed && styles.pressed]}
+      >
+        {content}
+      </Pressable>
+    ) : (
+      <View
+        key={marker.key}
+        role="img"
+        {...accessibility}
+        style={[styles.box, styles.inert, targetStyle]}
+      >
+        {content}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {markers.filter((marker) => marker.kind !== 'pin').map(renderMarker)}
+      {userPosition && (
+        <View
+          accessible
+          role="img"
+          aria-label={USER_MARKER_LABEL}
+          style={[
+            styles.box,
+            styles.inert,
+            getBoxStyle(toScreenPoint(toWorldPoint(userPosition), viewport, size), HALO_SIZE),
+          ]}
+        >
+          <UserMarker heading={userPosition.heading} />
+        </View>
+      )}
+      {markers.filter((marker) => marker.kind === 'pin').map(renderMarker)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute', top: 0, left: 0, alignItems: 'center', justifyContent: 'center' },
+  content: { pointerEvents: 'none' },
+  inert: { pointerEvents: 'none' },
+  pressed: { opacity: 0.7 },
+});

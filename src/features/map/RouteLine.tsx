@@ -1,0 +1,39 @@
+import { useMemo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import type { MapRoute } from '../../services/device';
+import { colors } from '../../theme';
+import { getWorldBounds, type Size } from './mercator';
+import { buildRoutePath } from './routePath';
+import { CASING_WIDTH_DP, getRouteColor, ROUTE_WIDTH_DP } from './routeStyle';
+import { isInView, toScreenPoint, type Viewport } from './viewport';
+
+type Props = { route: MapRoute; viewport: Viewport; size: Size };
+
+/** The path is built once per whole zoom level. In between, only its transform changes. */
+export function RouteLine({ route, viewport, size }: Props): ReactElement | null {
+  const { routePoints, isMuted } = route;
+  const bounds = useMemo(() => getWorldBounds(routePoints), [routePoints]);
+  const isVisible = bounds !== null && isInView(bounds, viewport, size, CASING_WIDTH_DP);
+  const pathZoom = Math.ceil(viewport.zoom);
+  const path = useMemo(
+    () =>
+      isVisible ? buildRoutePath(routePoints, { x: bounds.minX, y: bounds.minY }, pathZoom) : '',
+    [isVisible, routePoints, bounds, pathZoom],
+  );
+  if (!isVisible) return null;
+
+  const origin = toScreenPoint({ x: bounds.minX, y: bounds.minY }, viewport, size);
+  const scale = 2 ** (viewport.zoom - pathZoom);
+  return (
+    <G
+      transform={`translate(${origin.x} ${origin.y}) scale(${scale})`}
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <Path d={path} stroke={colors.card} strokeWidth={CASING_WIDTH_DP / scale} />
+      <Path d={path} stroke={getRouteColor(isMuted)} strokeWidth={ROUTE_WIDTH_DP / scale} />
+    </G>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Coordinate } from '../../lib/position';
+import type { MapRoute } from '../../services/device';
+import { hasCollision, LABEL_HEIGHT_DP, type LabelMarker, type MapMarker } from './markers';
+import { getScale, toWorldPoint } from './mercator';
+import { createSpatialIndex } from './spatialIndex';
+
+type Label = Pick<LabelMarker, 'text' | 'tone' | 'routeIds'> & { coordinate: Coordinate };
+
+const MERGE_RADIUS_DP = 24;
+const MAX_MERGED_NAME_COUNT = 3;
+const CHARACTER_WIDTH_DP = 7;
+const LABEL_PADDING_DP = 22;
+/** In order of preference: on the point, above it, below it. */
+const OFFSETS_Y_DP = [0, -35, 35, -65, 65];
+
+export function listEndpointLabels(routes: MapRoute[]): Label[] {
+  return routes.flatMap(({ routePoints }): Label[] => {
+    const start = routePoints[0];
+    const finish = routePoints[routePoints.length - 1];
+    if (!start || !finish) return [];
+    return [
+      { text: 'Start', tone: 'start', routeIds: [], coordinate: start },
+      { text: 'Finish', tone: 'default', routeIds: [], coordinate: finish },
+    ];
+  });
+}
+
+export function listRouteLabels(routes: MapRoute[]): Label[] {
+  return routes.flatMap(({ id, label, isMuted, routePoints: [start] }): Label[] =>
+    start && label
+      ? [{ text: label, tone: isMuted ? 'muted' : 'default', routeIds: [id], coordinate: start }]
+      : [],
+  );
+}
+
+/** Merges labels that share a point, as repeated runs do, and shifts each clear of `obstacles`. */
+export function layOutLabels(labels: Label[], obstacles: MapMarker[], zoom: number): LabelMarker[] {
+  const scale = getScale(zoom);
+  const markers: LabelMarker[] = [];
+  for (const label of mergeLabels(labels, scale)) {
+    const candidates = OFFSETS_Y_DP.map((offsetY) => toLabelMarker(label, offsetY));
+    const clearOfLabels = candidates.filter((marker) => !hasCollision(marker, markers, scale));
+    const clearOfAll = clearOfLabels.find((marker) => !hasCollision(marker, obstacles, scale));
+    const marker = clearOfAll ?? clearOfLabels[0];
+    // A label without a free position appears at a higher zoom.
+    if (marker) markers.push(marker);
+  }
+  return markers;
+}
+
+function mergeLabels(labels: Label[], scale: number): Label[] {
+  const index = createSpatialIndex<Label[]>(MERGE_RADIUS_DP);
+  const groups: [Label, ...Label[]][] = [];
+  for (const label of labels) {
+    const { x, y } = toWorldPoint(label.coordinate);
+    const scaledPoint = { x: x * scale, y: y * scale };
+    const nearbyGroup = index.findNearest(scaledPoint);
+    if (nearbyGroup) {
+      nearbyGroup.push(label);
+    } else {
+      const group: [Label] = [label];
+      index.addItem(scaledPoint, group);
+      groups.push(group);
+    }
+  }
+
+  return groups.map((group) => ({
+    coordinate: group[0].coordinate,
+    text:
+      group.length > MAX_MERGED_NAME_COUNT
+        ? `${group[0].text} +${group.length - 1}`
+        : group.map((label) => label.text).join(' · '),
+    tone: group.find((label) => label.tone !== 'muted')?.tone ?? 'muted',
+    routeIds: group.flatMap((label) => label.routeIds),
+  }));
+}
+
+function toLabelMarker({ coordinate, ...label }: Label, offsetY: number): LabelMarker {
+  return {
+    ...label,
+    kind: 'label',
+    key: `label:${label.text}:${label.routeIds.join()}`,
+    point: toWorldPoint(coordinate),
+    size: {
+      width: label.text.length * CHARACTER_WIDTH_DP + LABEL_PADDING_DP,
+      height: LABEL_HEIGHT_DP + 2 * Math.abs(offsetY),
+    },
+    offsetY,
+  };
+}
