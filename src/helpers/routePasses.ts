@@ -23,32 +23,35 @@ export function findRoutePasses(
   marginM: number,
 ): RoutePass[] {
   // Segments are measured on a plane whose origin is `coordinate`.
-  const metersPerDegreeLng = METERS_PER_DEGREE * Math.cos(toRadians(coordinate.lat));
+  const metersPerLat = METERS_PER_DEGREE;
+  const metersPerLng = METERS_PER_DEGREE * Math.cos(toRadians(coordinate.lat));
   const passes: RoutePass[] = [];
-  let isClosingIn = true;
+  let isOffsetDecreasing = true;
 
   routePoints.forEach((start, index) => {
     const end = routePoints[index + 1];
     if (!end) return;
-    const startEastM = (start.lng - coordinate.lng) * metersPerDegreeLng;
-    const startNorthM = (start.lat - coordinate.lat) * METERS_PER_DEGREE;
-    const spanEastM = (end.lng - start.lng) * metersPerDegreeLng;
-    const spanNorthM = (end.lat - start.lat) * METERS_PER_DEGREE;
+    const startEastM = (start.lng - coordinate.lng) * metersPerLng;
+    const startNorthM = (start.lat - coordinate.lat) * metersPerLat;
+    const spanEastM = (end.lng - start.lng) * metersPerLng;
+    const spanNorthM = (end.lat - start.lat) * metersPerLat;
     const squaredLength = spanEastM * spanEastM + spanNorthM * spanNorthM;
     const dotProduct = -(startEastM * spanEastM + startNorthM * spanNorthM);
-    const fraction = squaredLength > 0 ? clamp(dotProduct / squaredLength, 0, 1) : 1;
+    // Where the perpendicular from `coordinate` meets the segment's line: 0 at `start`, 1 at `end`.
+    const footFraction = squaredLength > 0 ? dotProduct / squaredLength : 1;
 
-    const hasInnerMinimum = fraction > 0 && fraction < 1;
-    const hasMinimumAtStart = fraction === 0 && isClosingIn;
-    const hasMinimumAtFinish = fraction === 1 && index === routePoints.length - 2;
+    const hasInnerMinimum = footFraction > 0 && footFraction < 1;
+    const hasMinimumAtStart = footFraction <= 0 && isOffsetDecreasing;
+    const hasMinimumAtFinish = footFraction >= 1 && index === routePoints.length - 2;
     if (hasInnerMinimum || hasMinimumAtStart || hasMinimumAtFinish) {
+      const fraction = clamp(footFraction, 0, 1);
       passes.push({
         distanceFromStartM: start.distanceM + (end.distanceM - start.distanceM) * fraction,
         offsetM: Math.hypot(startEastM + spanEastM * fraction, startNorthM + spanNorthM * fraction),
         bearing: measureBearing(start, end),
       });
     }
-    isClosingIn = fraction === 1;
+    isOffsetDecreasing = footFraction >= 1;
   });
 
   const nearestOffsetM = Math.min(...passes.map((pass) => pass.offsetM));
