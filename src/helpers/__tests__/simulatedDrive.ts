@@ -17,7 +17,7 @@ export function createRoute(points: PlanePoint[]): RoutePoint[] {
   let distanceM = 0;
   return coordinates.map((coordinate, index) => {
     distanceM += measureDistance(coordinates[index - 1] ?? coordinate, coordinate);
-    return { ...coordinate, distanceM };
+    return { lat: coordinate.lat, lng: coordinate.lng, distanceM };
   });
 }
 
