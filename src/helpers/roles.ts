@@ -1,0 +1,11 @@
+import type { Role } from '../services/api/types';
+
+/** HQ and SC see the Live board and every incident of the event. */
+export function isControlRole(role: Role): boolean {
+  return role === 'HQ' || role === 'SC';
+}
+
+/** Medical and Recovery receive assignments and acknowledge them. */
+export function isResponseRole(role: Role): role is 'MED' | 'REC' {
+  return role === 'MED' || role === 'REC';
+}

@@ -1,0 +1,30 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+/** Every key of one event's data starts with `event(eventId)`, so it is removed as a whole. */
+export const queryKeys = {
+  events: () => ['events'] as const,
+  timezones: () => ['timezones'] as const,
+  event: (eventId: string) => ['event', eventId] as const,
+  stages: (eventId: string) => ['event', eventId, 'stages'] as const,
+  route: (eventId: string, stageId: string, routeVersion: number) =>
+    ['event', eventId, 'route', stageId, routeVersion] as const,
+  incidentLists: (eventId: string) => ['event', eventId, 'incidents'] as const,
+  incidents: (eventId: string, stageId: string | null) =>
+    ['event', eventId, 'incidents', stageId] as const,
+  incidentDetail: (eventId: string, incidentId: string) =>
+    ['event', eventId, 'incidentDetail', incidentId] as const,
+  clearance: (eventId: string) => ['event', eventId, 'clearance'] as const,
+  members: (eventId: string) => ['event', eventId, 'members'] as const,
+  invites: (eventId: string) => ['event', eventId, 'invites'] as const,
+};
+
+/** Invite codes and email addresses stay in memory. Routes have their own storage keys. */
+const PERSISTED_EVENT_RESOURCES: unknown[] = ['stages', 'incidents', 'clearance'];
+
+export function isPersistedKey([root, , resource]: QueryKey): boolean {
+  return root === 'events' || (root === 'event' && PERSISTED_EVENT_RESOURCES.includes(resource));
+}
+
+export function isRouteKey([root, , resource]: QueryKey): boolean {
+  return root === 'event' && resource === 'route';
+}
