@@ -1,0 +1,19 @@
+import type { NavigationState } from '@react-navigation/native';
+
+import type { OpenEventState } from '../services/cache/openEvent';
+import type { RootStackParamList } from './routes';
+
+type StackState = { routes: { name: keyof RootStackParamList; params?: object }[] };
+
+/** The stack that shows the open event and the opened stage. */
+export function buildEventStack({ openedStage }: Pick<OpenEventState, 'openedStage'>): StackState {
+  const routes: StackState['routes'] = [{ name: 'Events' }, { name: 'EventTabs' }];
+  if (openedStage) routes.push({ name: 'StageMap', params: { stageId: openedStage.id } });
+  return { routes };
+}
+
+/** A stage stays opened, and tracked, while other screens cover its map. */
+export function getOpenedStageId(state: NavigationState | undefined): string | null {
+  const route = state?.routes.filter(({ name }) => name === 'StageMap').pop();
+  return (route?.params as RootStackParamList['StageMap'] | undefined)?.stageId ?? null;
+}
