@@ -29,8 +29,7 @@ export function RootNavigator(): ReactElement {
 
   useEffect(() => {
     if (!eventId || !navigationRef.isReady()) return;
-    const { routes } = navigationRef.getRootState();
-    if (routes.some(({ name }) => name === 'EventTabs')) return;
+    if (navigationRef.getRootState()?.routes.some(({ name }) => name === 'EventTabs')) return;
     navigationRef.reset(buildEventStack({ openedStage: null }));
   }, [eventId, navigationRef]);
 

@@ -76,12 +76,12 @@ export function createEventCache(queryClient: QueryClient): EventCache {
       reduceEventQueries(message);
       if (message.type === 'incident.updated') invalidateDetail(message.data);
     },
-    async fetchAndReplay(fetchData, reduce) {
+    async fetchAndReplay<Data>(fetchData: () => Promise<Data>, reduce: MessageReducer<Data>) {
       const received: CacheMessage[] = [];
       const unsubscribe = messages.subscribe((message) => received.push(message));
       try {
         const data = await fetchData();
-        return received.reduce((reduced, message) => reduce(reduced, message), data);
+        return received.reduce<Data>((reduced, message) => reduce(reduced, message), data);
       } finally {
         unsubscribe();
       }

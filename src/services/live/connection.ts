@@ -74,14 +74,17 @@ export function createConnection(dependencies: ConnectionDependencies): Connecti
 
   function handleMessage(message: LiveMessage): void {
     lastMessageAtMs = Date.now();
-    if (message.type === 'ready' || message.type === 'heartbeat') {
-      serverClock.setServerTime(message.data.serverTime);
-      if (message.type === 'ready') readyListeners.emit();
-      return;
-    }
     // An approval makes that stage's existing incidents visible to the 0 car.
     if (message.type === 'clearance.updated' && scope?.event.role === '0') subscription?.refresh();
-    eventCache.applyMessage(message);
+    switch (message.type) {
+      case 'ready':
+      case 'heartbeat':
+        serverClock.setServerTime(message.data.serverTime);
+        break;
+      default:
+        eventCache.applyMessage(message);
+    }
+    if (message.type === 'ready') readyListeners.emit();
   }
 
   function subscribeToScope(nextScope: LiveScope, token: string): Subscription {
