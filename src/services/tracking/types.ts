@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Movement } from '../../helpers/movement';
 import type { PositionFix } from '../../lib/position';
 
 /** A fix, placed on the route of the opened stage. */
@@ -15,7 +16,7 @@ export type TrackedPosition = {
 /**
  * `stopped`: no stage is opened, or precise location is not allowed.
  * `searching`: no fix has arrived yet. `stale`: the latest fix is older than 10 s.
- * `failed`: the platform could not start location updates.
+ * `failed`: the platform could not start location updates. The tracker keeps trying.
  */
 export type TrackerStatus = 'stopped' | 'searching' | 'tracking' | 'stale' | 'failed';
 
@@ -24,11 +25,11 @@ export type TrackerState = {
   status: TrackerStatus;
   /** The latest position on `stageId`, of any age: check `fix.timestampMs`. */
   position: TrackedPosition | null;
+  movement: Movement | null;
 };
 
 export type LocationTracker = {
   /** Changes with every fix, also while the screen is locked. */
   store: StoreApi<TrackerState>;
-  /** Starts location updates again after the status `failed`. */
-  retryStart: () => void;
+  dispose: () => void;
 };

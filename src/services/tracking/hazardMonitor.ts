@@ -1,0 +1,72 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { formatHazardDetails, formatHazardTitle } from '../../helpers/hazardText';
+import {
+  findHazardsAhead,
+  type Hazard,
+  type HazardAhead,
+  locateHazards,
+} from '../../helpers/proximity';
+import type { CoreServices } from '../coreServices';
+import { createAlertHistory } from './alertHistory';
+import type { LocationTracker } from './types';
+
+export type HazardMonitor = {
+  /** The hazards that the user is approaching, nearest first, whether or not they just sounded. */
+  store: StoreApi<{ hazardsAhead: HazardAhead[] }>;
+  dispose: () => void;
+};
+
+type MonitorDependencies = Pick<CoreServices, 'alerter' | 'openEvent' | 'session' | 'storage'>;
+
+/** Works from the cached incidents, so it needs no signal. */
+export function createHazardMonitor(
+  { alerter, openEvent, session, storage }: MonitorDependencies,
+  locationTracker: LocationTracker,
+): HazardMonitor {
+  const store = createStore<{ hazardsAhead: HazardAhead[] }>(() => ({ hazardsAhead: [] }));
+  const alertHistory = createAlertHistory(storage);
+  let hazards: Hazard[] = [];
+
+  function updateHazards(): void {
+    const { incidents, openedStage, openedStageRoute } = openEvent.store.getState();
+    const stageIncidents = (incidents ?? []).filter(({ stageId }) => stageId === openedStage?.id);
+    hazards = locateHazards(stageIncidents, openedStageRoute ?? []);
+    checkProximity();
+  }
+
+  function checkProximity(): void {
+    const { position, movement } = locationTracker.store.getState();
+    const alertRadiusM = openEvent.store.getState().event?.alertRadiusM;
+    const previousHazardsAhead = store.getState().hazardsAhead;
+    const hazardsAhead =
+      position && movement && alertRadiusM
+        ? findHazardsAhead({ hazards, position, movement, alertRadiusM, previousHazardsAhead })
+        : [];
+
+    if (hazardsAhead.length > 0 || previousHazardsAhead.length > 0) {
+      store.setState({ hazardsAhead });
+    }
+    if (movement?.isMoving) hazardsAhead.forEach(raiseAlertOnce);
+  }
+
+  function raiseAlertOnce(hazard: HazardAhead): void {
+    const { user } = session.store.getState();
+    const { incident } = hazard;
+    if (!user || !alertHistory.claimAlert(user.id, incident.id)) return;
+    alerter.raiseAlert({
+      kind: 'hazard',
+      title: formatHazardTitle(hazard),
+      body: formatHazardDetails(incident),
+      incidentId: incident.id,
+    });
+  }
+
+  const unsubscribers = [
+    openEvent.store.subscribe(updateHazards),
+    locationTracker.store.subscribe(checkProximity),
+  ];
+  updateHazards();
+
+  return { store, dispose: () => unsubscribers.forEach((unsubscribe) => unsubscribe()) };
+}
