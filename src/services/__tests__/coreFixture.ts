@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import {
+  buildEvent,
+  buildStage,
+  buildStageRoute,
+  buildUser,
+  EVENT_ID,
+} from '../../../__integration__/support/factories';
+import { createFakeDevice } from '../../../__integration__/support/fakeDevice';
+import { createCoreServices } from '../coreServices';
+
+export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+export function useCleanStorageAndFakeTimers() {
+  beforeEach(async () => {
+    await AsyncStorage.clear();
+    jest.useFakeTimers();
+  });
+  afterEach(() => jest.clearAllTimers());
+}
+
+export function createServedDevice(event = buildEvent(), deviceOptions = {}) {
+  const device = createFakeDevice(deviceOptions);
+  device.server.setRoute('GET /events', () => [event]);
+  device.server.setRoute('GET /events/:id/stages', () => [buildStage()]);
+  device.server.setRoute('GET /events/:id/incidents', () => []);
+  device.server.setRoute('GET /events/:id/clearance', () => ({ requests: [], overrides: [] }));
+  device.server.setRoute('GET /stages/:id/incidents', () => []);
+  device.server.setRoute('GET /stages/:id/route', () => buildStageRoute());
+  return device;
+}
+
+export async function startCore(device) {
+  const core = createCoreServices(device, AsyncStorage);
+  await core.restore();
+  return core;
+}
+
+/** Signs in and opens the event. Its socket has not received `ready` yet. */
+export async function openEventAs(role, stageId = null) {
+  const device = createServedDevice(buildEvent({ role }));
+  const core = await startCore(device);
+  await core.session.signIn({ token: 'token-1', user: buildUser() });
+  await core.queryClient.prefetchQuery(core.queries.events());
+  core.selection.openEvent(EVENT_ID);
+  core.selection.setOpenedStage(stageId);
+  await advanceTime();
+  return { core, device, getStatus: () => core.connection.store.getState().status };
+}
+
+export async function connectAs(role, stageId = null) {
+  const fixture = await openEventAs(role, stageId);
+  fixture.device.getOpenSocket().emitReady();
+  await advanceTime();
+  return fixture;
+}

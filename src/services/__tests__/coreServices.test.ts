@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import {
+  buildEvent,
+  buildIncident,
+  buildStageRoute,
+  STAGE_ID,
+} from '../../../__integration__/support/factories';
+import { buildErrorResponse } from '../../../__integration__/support/fakeServer';
+import {
+  advanceTime,
+  connectAs,
+  createServedDevice,
+  startCore,
+  useCleanStorageAndFakeTimers,
+} from './coreFixture';
+
+useCleanStorageAndFakeTimers();
+
+const PERSIST_DELAY_MS = 2_000;
+
+async function restartCore(core, deviceOptions) {
+  await advanceTime(PERSIST_DELAY_MS);
+  core.disposeCore();
+  const device = createServedDevice(buildEvent(), { token: 'token-1', ...deviceOptions });
+  const restartedCore = await startCore(device);
+  await advanceTime();
+  return { core: restartedCore, device };
+}
+
+async function readStoredText() {
+  await advanceTime(PERSIST_DELAY_MS);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+describe('a cold start', () => {
+  it('reopens the last stage with its route and incidents without signal', async () => {
+    const first = await connectAs('CC', STAGE_ID);
+    first.device.getOpenSocket().emitMessage({ type: 'incident.created', data: buildIncident() });
+    const { core } = await restartCore(first.core, { hasSignal: false });
+    expect(core.openEvent.store.getState()).toMatchObject({
+      openedStage: { id: STAGE_ID },
+      openedStageRoute: buildStageRoute().routePoints,
+      incidents: [buildIncident()],
+    });
+  });
+
+  it('keeps the cache through two starts without signal', async () => {
+    const first = await connectAs('CC', STAGE_ID);
+    const second = await restartCore(first.core, { hasSignal: false });
+    const { core } = await restartCore(second.core, { hasSignal: false });
+    expect(core.openEvent.store.getState().openedStage.id).toBe(STAGE_ID);
+  });
+
+  it('does not download an unchanged route again', async () => {
+    const first = await connectAs('CC', STAGE_ID);
+    const { device } = await restartCore(first.core, {});
+    expect(device.server.getRequests('GET /stages/:id/route')).toEqual([]);
+  });
+
+  it('ignores a token that survived a reinstall', async () => {
+    const core = await startCore(createServedDevice(buildEvent(), { token: 'token-1' }));
+    expect(core.session.store.getState().status).toBe('signedOut');
+  });
+});
+
+describe('stored data', () => {
+  it('never includes the token', async () => {
+    await connectAs('CC', STAGE_ID);
+    expect(await readStoredText()).not.toContain('token-1');
+  });
+
+  it('includes no event data after sign-out', async () => {
+    const { core } = await connectAs('CC', STAGE_ID);
+    await core.session.signOut();
+    expect(await readStoredText()).not.toContain(STAGE_ID);
+  });
+
+  it('includes no event data after revocation', async () => {
+    const { device } = await connectAs('CC', STAGE_ID);
+    device.server.setRoute('GET /events', () => []);
+    device.getOpenSocket().emitClose(4403);
+    expect(await readStoredText()).not.toContain(STAGE_ID);
+  });
+});
+
+it('closes the event and names it when polling finds the user revoked', async () => {
+  const { core, device } = await connectAs('CC');
+  device.server.setRoute('GET /events', () => []);
+  device.server.setRoute('GET /events/:id/stages', () => buildErrorResponse(403, 'not_member'));
+  device.getOpenSocket().emitClose(1006);
+  await advanceTime();
+  expect(core.selection.store.getState()).toMatchObject({
+    eventId: null,
+    revokedEventName: 'Test Rally',
+  });
+});
+
+it('stays signed in through a network failure', async () => {
+  const { core, device } = await connectAs('CC');
+  device.setSignal(false);
+  await advanceTime(120_000);
+  expect(core.session.store.getState().status).toBe('signedIn');
+});

@@ -1,0 +1,166 @@
+import {
+  buildClearanceRequest,
+  buildEvent,
+  buildIncident,
+  STAGE_ID,
+} from '../../../../__integration__/support/factories';
+import { buildErrorResponse } from '../../../../__integration__/support/fakeServer';
+import {
+  advanceTime,
+  connectAs,
+  openEventAs,
+  useCleanStorageAndFakeTimers,
+} from '../../__tests__/coreFixture';
+
+useCleanStorageAndFakeTimers();
+
+const countIncidentFetches = (device) =>
+  device.server.getRequests('GET /events/:id/incidents').length;
+
+describe('status', () => {
+  it('is reconnecting until the socket is ready', async () => {
+    const { getStatus } = await openEventAs('HQ');
+    expect(getStatus()).toBe('reconnecting');
+  });
+
+  it('is connected after ready and the refetch', async () => {
+    const { getStatus } = await connectAs('HQ');
+    expect(getStatus()).toBe('connected');
+  });
+
+  it('is not connected when the refetch after ready fails', async () => {
+    const { device, getStatus } = await openEventAs('HQ');
+    device.server.setRoute('GET /events/:id/incidents', () =>
+      buildErrorResponse(500, 'internal_error'),
+    );
+    device.getOpenSocket().emitReady();
+    await advanceTime();
+    expect(getStatus()).toBe('unreachable');
+  });
+
+  it('is noSignal as soon as the signal drops', async () => {
+    const { device, getStatus } = await connectAs('HQ');
+    device.setSignal(false);
+    expect(getStatus()).toBe('noSignal');
+  });
+
+  it('leaves connected after 25 s of silence', async () => {
+    const { getStatus } = await connectAs('HQ');
+    await advanceTime(25_000);
+    expect(getStatus()).toBe('reconnecting');
+  });
+
+  it('stays connected while heartbeats arrive', async () => {
+    const { device, getStatus } = await connectAs('HQ');
+    await advanceTime(20_000);
+    const data = { serverTime: new Date().toISOString() };
+    device.getOpenSocket().emitMessage({ type: 'heartbeat', data });
+    await advanceTime(20_000);
+    expect(getStatus()).toBe('connected');
+  });
+});
+
+describe('fetching', () => {
+  it('polls at once and then every 15 s after the socket goes silent', async () => {
+    const { device } = await connectAs('HQ');
+    const countBefore = countIncidentFetches(device);
+    await advanceTime(25_000 + 30_000);
+    expect(countIncidentFetches(device) - countBefore).toBe(3);
+  });
+
+  it('applies a message without a request', async () => {
+    const { core, device } = await connectAs('HQ');
+    const countBefore = countIncidentFetches(device);
+    device.getOpenSocket().emitMessage({ type: 'incident.created', data: buildIncident() });
+    await advanceTime(20_000);
+    expect(core.openEvent.store.getState().incidents).toEqual([buildIncident()]);
+    expect(countIncidentFetches(device)).toBe(countBefore);
+  });
+
+  it('refetches even when the cached data is dated in the future', async () => {
+    const { device } = await connectAs('HQ');
+    const countBefore = countIncidentFetches(device);
+    jest.setSystemTime(new Date('2001-01-01'));
+    device.getOpenSocket().emitClose(1006);
+    await advanceTime();
+    expect(countIncidentFetches(device)).toBe(countBefore + 1);
+  });
+
+  it('fetches the incidents that an approval makes visible to the 0 car', async () => {
+    const { core, device } = await connectAs('0');
+    device.server.setRoute('GET /events/:id/incidents', () => [buildIncident()]);
+    const data = buildClearanceRequest({ state: 'approved' });
+    device.getOpenSocket().emitMessage({ type: 'clearance.updated', data });
+    await advanceTime();
+    expect(core.openEvent.store.getState().incidents).toEqual([buildIncident()]);
+  });
+
+  it('dates offline data by the last message, not by the last fetch', async () => {
+    const { core, device } = await connectAs('HQ');
+    await advanceTime(20_000);
+    const heartbeatAtMs = Date.now();
+    const data = { serverTime: new Date().toISOString() };
+    device.getOpenSocket().emitMessage({ type: 'heartbeat', data });
+    await advanceTime(5_000);
+    device.setSignal(false);
+    await advanceTime();
+    const { queryKey } = core.queries.incidents(buildEvent(), null);
+    expect(core.queryClient.getQueryState(queryKey).dataUpdatedAt).toBe(heartbeatAtMs);
+  });
+});
+
+describe('socket', () => {
+  it('subscribes a crew to the opened stage', async () => {
+    const { device } = await connectAs('CC', STAGE_ID);
+    expect(device.getOpenSocket().url).toBe('wss://api.test/live?eventId=event-1&stageId=stage-1');
+  });
+
+  it('keeps the socket of HQ when a stage is opened', async () => {
+    const { core, device } = await connectAs('HQ');
+    core.selection.setOpenedStage(STAGE_ID);
+    expect(device.sockets).toHaveLength(1);
+  });
+
+  it('reconnects after 1, 2, 5 and then every 10 s', async () => {
+    const { device } = await connectAs('HQ');
+    for (const delayMs of [1_000, 2_000, 5_000, 10_000, 10_000]) {
+      const socketCount = device.sockets.length;
+      device.getOpenSocket().emitClose(1006);
+      await advanceTime(delayMs - 1);
+      expect(device.sockets).toHaveLength(socketCount);
+      await advanceTime(1);
+      expect(device.sockets).toHaveLength(socketCount + 1);
+    }
+  });
+
+  it('reconnects without backoff when the signal returns', async () => {
+    const { device } = await connectAs('HQ');
+    device.setSignal(false);
+    await advanceTime(60_000);
+    device.setSignal(true);
+    expect(device.sockets).toHaveLength(2);
+  });
+
+  it('ends the session instead of reconnecting with an expired token', async () => {
+    const { core, device } = await connectAs('HQ');
+    device.getOpenSocket().emitClose(4401);
+    await advanceTime(60_000);
+    expect(core.session.store.getState()).toMatchObject({ status: 'signedOut', hasExpired: true });
+    expect(device.sockets).toHaveLength(1);
+  });
+
+  it('takes the new role after a role change', async () => {
+    const { core, device } = await connectAs('HQ');
+    device.server.setRoute('GET /events', () => [buildEvent({ role: 'MED' })]);
+    device.getOpenSocket().emitClose(4409);
+    await advanceTime();
+    expect(core.openEvent.store.getState().event.role).toBe('MED');
+  });
+
+  it('corrects a wrong device clock from the server time', async () => {
+    const { core, device } = await openEventAs('HQ');
+    const serverTime = '2031-05-01T10:00:00Z';
+    device.getOpenSocket().emitMessage({ type: 'ready', data: { serverTime } });
+    expect(core.serverClock.getNowMs()).toBe(Date.parse(serverTime));
+  });
+});

@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+
+import { buildIncident, STAGE_ID } from '../../../../__integration__/support/factories';
+import { advanceTime, connectAs, useCleanStorageAndFakeTimers } from '../../__tests__/coreFixture';
+
+useCleanStorageAndFakeTimers();
+
+const isAssigned = (incident) => incident.assignedRole === 'MED';
+const isOnOpenedStage = (incident) => incident.stageId === STAGE_ID;
+const isVisible = (incident) => isAssigned(incident) || isOnOpenedStage(incident);
+const sortById = (incidents) => [...incidents].sort((a, b) => a.id.localeCompare(b.id));
+
+/** A server for one Medical user whose messages and responses are delivered step by step. */
+function createModelServer(device) {
+  const incidents = new Map();
+  const pendingResponses = [];
+  let pendingMessages = [];
+  let isSubscribed = true;
+
+  const listIncidents = (predicate) => [...incidents.values()].filter(predicate);
+  const deferResponse = (body) =>
+    new Promise((resolve) => pendingResponses.push(() => resolve(body)));
+  device.server.setRoute('GET /events/:id/incidents', () =>
+    deferResponse(listIncidents(isAssigned)),
+  );
+  device.server.setRoute('GET /stages/:id/incidents', () =>
+    deferResponse(listIncidents(isOnOpenedStage)),
+  );
+
+  return {
+    listVisible: () => listIncidents(isVisible),
+    hasPending: () => pendingMessages.length + pendingResponses.length > 0,
+    change({ index, assignedRole, status }) {
+      const id = `incident-${index}`;
+      const previous = incidents.get(id);
+      const version = (previous?.version ?? 0) + 1;
+      const stageId = index % 2 ? STAGE_ID : 'stage-2';
+      const incident = buildIncident({ id, stageId, assignedRole, status, version });
+      incidents.set(id, incident);
+      if (!isSubscribed) return;
+      if (isVisible(incident)) pendingMessages.push({ type: 'incident.updated', data: incident });
+      else if (previous && isVisible(previous)) {
+        pendingMessages.push({ type: 'incident.removed', data: { id, version } });
+      }
+    },
+    deliverMessage() {
+      if (pendingMessages.length) device.getOpenSocket().emitMessage(pendingMessages.shift());
+    },
+    deliverResponse({ index }) {
+      pendingResponses.splice(index % (pendingResponses.length || 1), 1)[0]?.();
+    },
+    disconnect() {
+      isSubscribed = false;
+      pendingMessages = [];
+      device.getOpenSocket().emitClose(4409);
+    },
+    subscribe() {
+      if (!isSubscribed) pendingMessages.push({ type: 'ready', data: { serverTime: Date() } });
+      isSubscribed = true;
+    },
+  };
+}
+
+const stepArbitrary = fc.record({
+  action: fc.constantFrom(
+    ...['change', 'change', 'deliverMessage', 'deliverResponse', 'disconnect', 'subscribe'],
+  ),
+  index: fc.nat(3),
+  assignedRole: fc.constantFrom(null, 'MED', 'REC'),
+  status: fc.constantFrom('open', 'resolved'),
+});
+
+it('cached state plus messages equals a fresh fetch, in any order of delivery', async () => {
+  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 40, size: 'max' });
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    await AsyncStorage.clear();
+    const { core, device, getStatus } = await connectAs('MED', STAGE_ID);
+    const server = createModelServer(device);
+
+    for (const step of steps) {
+      server[step.action](step);
+      await advanceTime();
+    }
+    server.subscribe();
+    while (server.hasPending()) {
+      server.deliverMessage();
+      server.deliverResponse({ index: 0 });
+      await advanceTime();
+    }
+    const { incidents } = core.openEvent.store.getState();
+    const status = getStatus();
+    core.disposeCore();
+
+    expect(sortById(incidents)).toEqual(sortById(server.listVisible()));
+    expect(status).toBe('connected');
+  });
+  await fc.assert(property, { numRuns: 60 });
+});
