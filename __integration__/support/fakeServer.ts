@@ -1,3 +1,5 @@
+import { matchRoute } from './matchRoute';
+
 export type FakeRequest = {
   method: string;
   path: string;
@@ -23,13 +25,6 @@ export function buildJsonResponse(body: unknown, status = 200) {
 
 export function buildErrorResponse(status: number, code: string, fields?: Record<string, string>) {
   return buildJsonResponse({ code, message: code, fields }, status);
-}
-
-/** Returns the path parameters when `route`, such as "GET /stages/:id/route", matches. */
-function matchRoute(route: string, { method, path }: Pick<FakeRequest, 'method' | 'path'>) {
-  const pattern = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
-  const match = pattern.exec(`${method} ${path}`);
-  return match && { ...match.groups };
 }
 
 function rejectOnAbort(signal: AbortSignal) {

@@ -1,0 +1,21 @@
+import { EVENT_ID, STAGE_ID } from './support/factories';
+import { advanceTime, renderApp } from './support/renderApp';
+
+test('the app reopens on the last stage and subscribes to it', async () => {
+  const { device } = await renderApp({ startScreen: 'stageMap' });
+
+  expect(device.getOpenSocket()).toMatchObject({
+    url: `wss://api.test/live?eventId=${EVENT_ID}&stageId=${STAGE_ID}`,
+    token: 'session-token',
+  });
+});
+
+test('the app polls for incidents while the socket stays silent', async () => {
+  const { device } = await renderApp({ onSocketCreate: undefined });
+  const countRequests = () => device.server.getRequests('GET /events/:id/incidents').length;
+  const initialCount = countRequests();
+
+  await advanceTime(15_000);
+
+  expect(countRequests()).toBe(initialCount + 1);
+});

@@ -1,0 +1,19 @@
+/** Returns "YYYY-MM-DD HH:mm", as a clock in `timezone` shows `date`. */
+export function formatWallClock(date: Date, timezone: string): string {
+  return date.toLocaleString('sv-SE', {
+    timeZone: timezone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
+}
+
+const parseAsUtc = (wallClock: string) => Date.parse(`${wallClock.replace(' ', 'T')}Z`);
+
+/** The inverse of `formatWallClock`. */
+export function parseWallClock(wallClock: string, timezone: string): Date {
+  const utcMs = parseAsUtc(wallClock);
+  const getOffsetMs = (timeMs: number) =>
+    parseAsUtc(formatWallClock(new Date(timeMs), timezone)) - timeMs;
+  // The second lookup corrects a first estimate on the other side of a daylight saving change.
+  return new Date(utcMs - getOffsetMs(utcMs - getOffsetMs(utcMs)));
+}
