@@ -4,9 +4,6 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 
 import stagewatch.app  # noqa: F401 (importing the application defines every table)
-import stagewatch.live.publisher  # noqa: F401
-import stagewatch.memberships.models
-import stagewatch.rate_limits  # noqa: F401
 from stagewatch.config import DatabaseSettings
 from stagewatch.database import Base, get_engine_url
 

@@ -4,6 +4,8 @@ from flask import Flask
 
 from stagewatch import health
 from stagewatch.api.parsing import MAX_JSON_BYTES
+from stagewatch.api.responses import register_response_hooks
+from stagewatch.api.routing import Operation
 from stagewatch.auth import routes as auth_routes
 from stagewatch.auth.mailer import Mailer
 from stagewatch.clearance import routes as clearance_routes
@@ -28,6 +30,10 @@ API_BLUEPRINTS = (
 )
 
 
+def list_operations() -> list[Operation]:
+    return [operation for blueprint in API_BLUEPRINTS for operation in blueprint.operations]
+
+
 def create_app(settings: Settings, mailer: Mailer) -> Flask:
     app = Flask(__name__, static_folder=None)
     app.config.update(
@@ -38,6 +44,7 @@ def create_app(settings: Settings, mailer: Mailer) -> Flask:
     set_dependencies(app, Dependencies(settings=settings, mailer=mailer))
     db.init_app(app)
     register_error_handlers(app)
+    register_response_hooks(app)
     for blueprint in API_BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.register_blueprint(help_routes.blueprint)

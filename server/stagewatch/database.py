@@ -11,6 +11,16 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 CONNECT_TIMEOUT_S = 5
 
+CONNECTION_PARAMETERS = {
+    "connect_timeout": str(CONNECT_TIMEOUT_S),
+    "options": "-c timezone=UTC",
+    # Detect an unreachable database within 10 s, before clients trust a silent listener for long.
+    "keepalives_idle": "4",
+    "keepalives_interval": "2",
+    "keepalives_count": "3",
+    "tcp_user_timeout": "10000",
+}
+
 ENGINE_OPTIONS = {
     "pool_size": 10,
     "max_overflow": 10,
@@ -19,7 +29,7 @@ ENGINE_OPTIONS = {
     "pool_pre_ping": True,
     # Parameters contain notes and email addresses, and exceptions are logged.
     "hide_parameters": True,
-    "connect_args": {"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+    "connect_args": CONNECTION_PARAMETERS,
 }
 
 

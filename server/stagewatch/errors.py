@@ -5,7 +5,7 @@ from enum import StrEnum
 from http import HTTPStatus
 
 import sqlalchemy.exc
-from flask import Flask, Response
+from flask import Flask, Response, request
 from pydantic import BaseModel, Field
 from werkzeug.exceptions import HTTPException
 
@@ -68,7 +68,6 @@ CODE_BY_WERKZEUG_STATUS: dict[int | None, ErrorCode] = {
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
-    HTTPStatus.INTERNAL_SERVER_ERROR: ErrorCode.INTERNAL_ERROR,
 }
 
 
@@ -97,10 +96,10 @@ class CountedApiError(ApiError):
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
-    # Flask logs an unhandled exception and passes it to this handler as InternalServerError.
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(sqlalchemy.exc.OperationalError, handle_database_error)
     app.register_error_handler(sqlalchemy.exc.TimeoutError, handle_database_error)
+    app.register_error_handler(Exception, handle_unexpected_error)
 
 
 def handle_api_error(error: ApiError) -> Response:
@@ -115,3 +114,9 @@ def handle_http_error(error: HTTPException) -> Response:
 def handle_database_error(error: sqlalchemy.exc.SQLAlchemyError) -> Response:
     logger.error("Database unavailable: %s", error)
     return handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"))
+
+
+def handle_unexpected_error(error: Exception) -> Response:
+    # Flask's own handler would log the path, which can contain an invite code.
+    logger.error("%s %s failed", request.method, request.url_rule, exc_info=error)
+    return handle_api_error(ApiError(ErrorCode.INTERNAL_ERROR, "Unexpected server error"))

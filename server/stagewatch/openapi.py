@@ -12,7 +12,7 @@ from pydantic.alias_generators import to_camel
 from pydantic.json_schema import GenerateJsonSchema, JsonSchemaMode, JsonSchemaValue
 
 from stagewatch.api.routing import Operation
-from stagewatch.app import API_BLUEPRINTS
+from stagewatch.app import list_operations
 from stagewatch.errors import ErrorBody
 from stagewatch.live.messages import LiveMessage
 
@@ -31,10 +31,6 @@ class SchemaGenerator(GenerateJsonSchema):
     def default_schema(self, schema: Mapping[str, Any]) -> JsonSchemaValue:
         # openapi-typescript makes a property with a `default` required, also in a request body.
         return self.generate_inner(schema["schema"])
-
-
-def list_operations() -> list[Operation]:
-    return [operation for blueprint in API_BLUEPRINTS for operation in blueprint.operations]
 
 
 def build_document() -> JsonObject:

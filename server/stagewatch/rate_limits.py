@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete
+from flask import request
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -46,3 +47,15 @@ class RateLimit:
 
     def reset_counter(self, subject: str) -> None:
         db.session.execute(delete(RateLimitCounterRow).filter_by(name=self.name, subject=subject))
+
+    def decrement_counter(self, subject: str) -> None:
+        db.session.execute(
+            update(RateLimitCounterRow)
+            .filter_by(name=self.name, subject=subject)
+            .values(count=RateLimitCounterRow.count - 1)
+        )
+
+
+def get_client_address() -> str:
+    """Return the peer's address, or the one that a trusted proxy forwarded."""
+    return request.remote_addr or "unknown"

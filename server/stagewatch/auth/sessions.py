@@ -55,8 +55,12 @@ def decode_caller(authorization_header: str | None) -> Caller:
     )
 
 
-def authenticate_caller(authorization_header: str | None) -> Caller:
-    caller = decode_caller(authorization_header)
+def check_session(caller: Caller) -> None:
     if db.session.scalar(SELECT_SESSION_USER, {"session_id": caller.session_id}) is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token's session was signed out")
+
+
+def authenticate_caller(authorization_header: str | None) -> Caller:
+    caller = decode_caller(authorization_header)
+    check_session(caller)
     return caller

@@ -13,6 +13,8 @@ from stagewatch.events.schemas import Event
 from stagewatch.incidents.schemas import Incident
 from stagewatch.stages.schemas import Stage
 
+IncidentMessageType = Literal["incident.created", "incident.updated"]
+
 
 class CloseCode(IntEnum):
     # The socket may have missed a message. The client reconnects and refetches.
@@ -34,7 +36,7 @@ class ServerClock(Schema):
 
 
 class IncidentMessage(Schema):
-    type: Literal["incident.created", "incident.updated"]
+    type: IncidentMessageType
     data: Incident
 
 

@@ -13,7 +13,6 @@ from stagewatch.clearance.schemas import ClearanceOverride, ClearanceRequest
 from stagewatch.database import db
 from stagewatch.events.models import EventRow
 from stagewatch.events.schemas import Event
-from stagewatch.incidents.models import IncidentRow
 from stagewatch.incidents.schemas import Incident
 from stagewatch.incidents.visibility import IncidentScope, build_release_approved_clause
 from stagewatch.live import messages
@@ -54,17 +53,24 @@ def publish_clearance_override(override: ClearanceOverrideRow) -> None:
     publish_message(override.event_id, messages.ClearanceOverrideMessage(data=data))
 
 
-def publish_incident_update(row: IncidentRow, previous_role: Role | None = None) -> None:
+def publish_incident(
+    message_type: messages.IncidentMessageType,
+    incident: Incident,
+    previous_role: Role | None = None,
+) -> None:
     """Publish an incident, and its removal to those who saw it only through `previous_role`."""
-    incident = Incident.model_validate(row)
-    is_approved = db.session.scalars(SELECT_RELEASE_APPROVED, {"stage_id": row.stage_id}).one()
-    scope = IncidentScope(row.stage_id, row.reporter_id, row.assigned_role, is_approved)
-    message = messages.IncidentMessage(type="incident.updated", data=incident)
-    publish_message(row.event_id, message, included_scope=scope)
+    is_release_approved = db.session.scalars(
+        SELECT_RELEASE_APPROVED, {"stage_id": incident.stage_id}
+    ).one()
+    scope = IncidentScope(
+        incident.stage_id, incident.reporter_id, incident.assigned_role, is_release_approved
+    )
+    message = messages.IncidentMessage(type=message_type, data=incident)
+    publish_message(incident.event_id, message, included_scope=scope)
     if previous_role is not None:
-        data = messages.RemovedRecord.model_validate(row)
+        data = messages.RemovedRecord.model_validate(incident)
         publish_message(
-            row.event_id,
+            incident.event_id,
             messages.RemovalMessage(type="incident.removed", data=data),
             included_scope=replace(scope, assigned_role=previous_role),
             excluded_scope=scope,

@@ -4,8 +4,6 @@ from collections.abc import Set
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
-
 from stagewatch.auth.sessions import Caller
 from stagewatch.database import db
 from stagewatch.errors import ApiError, ErrorCode
@@ -14,7 +12,8 @@ from stagewatch.memberships.roles import ALL_ROLES, Role
 
 
 class EventScopedRow(Protocol):
-    event_id: Mapped[UUID]
+    @property
+    def event_id(self) -> UUID: ...
 
 
 RowT = TypeVar("RowT", bound=EventScopedRow)

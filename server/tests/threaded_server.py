@@ -1,0 +1,53 @@
+"""The ASGI application under uvicorn, on a thread of the test process."""
+
+import json
+import socket
+import threading
+import time
+from contextlib import contextmanager
+
+import pytest
+import uvicorn
+from websockets.exceptions import ConnectionClosed
+
+from stagewatch.asgi import create_asgi_app
+from stagewatch.server import build_uvicorn_options
+
+TIMEOUT_S = 10
+
+
+def wait_until(predicate):
+    deadline = time.monotonic() + TIMEOUT_S
+    while not predicate():
+        assert time.monotonic() < deadline, f"predicate is false after {TIMEOUT_S} s"
+        time.sleep(0.01)
+
+
+@contextmanager
+def serve_in_thread(flask_app, settings):
+    """Yield the `host:port` of a server with the production uvicorn options."""
+    options = build_uvicorn_options(settings)
+    server = uvicorn.Server(uvicorn.Config(create_asgi_app(flask_app), log_config=None, **options))
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        host, port = listening_socket.getsockname()
+        thread = threading.Thread(target=server.run, args=([listening_socket],))
+        thread.start()
+        try:
+            wait_until(lambda: server.started)
+            yield f"{host}:{port}"
+        finally:
+            server.should_exit = True
+            thread.join()
+
+
+def receive_message(websocket):
+    """Return the next message that is not a heartbeat."""
+    while (message := json.loads(websocket.recv(TIMEOUT_S)))["type"] == "heartbeat":
+        pass
+    return message
+
+
+def receive_close_code(websocket):
+    with pytest.raises(ConnectionClosed) as closure:
+        receive_message(websocket)
+    return closure.value.rcvd.code
