@@ -23,9 +23,8 @@ export type RootStackParamList = {
   EventTabs: NavigatorScreenParams<EventTabParamList> | undefined;
   StageMap: { stageId: string };
   StageIncidents: { stageId: string };
-  QuickReport: undefined;
-  /** Without `incidentId` the photo belongs to the report draft. */
-  Camera: { incidentId?: string };
+  QuickReport: { draftId: string };
+  Camera: { draftId: string } | { incidentId: string };
   IncidentDetail: { incidentId: string };
   IncidentPhoto: { incidentId: string };
   Clearance: { stageId: string };

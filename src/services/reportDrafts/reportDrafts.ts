@@ -116,9 +116,9 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
       const report = { userId, eventId, stageLabel, timezone, photoFileName };
       // The stored draft is the only durable copy until the queue has stored the report.
       reportQueue
-          .addReport({ ...report, payload: buildPayload(draft) })
-          .then((isStored) => (isStored ? recordStorage.remove(draft) : undefined))
-          .catch(logStorageError);
+        .addReport({ ...report, payload: buildPayload(draft) })
+        .then((isStored) => (isStored ? recordStorage.remove(draft) : undefined))
+        .catch(logStorageError);
     },
     discard(draftId) {
       const draft = findDraft(draftId);

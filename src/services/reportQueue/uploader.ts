@@ -51,9 +51,9 @@ export function createUploader({ api, uploadApi, photoStorage }: Dependencies): 
     if (!photo) return { outcome: 'failed', failure: { code: 'photo_missing', status: null } };
     if (options.signal.aborted) return { outcome: 'retry' };
 
-    const params = { path: { id: entry.incident.id } };
+    const params = { path: { incidentId: entry.incident.id } };
     const incident = await unwrap(
-      uploadApi.PUT('/incidents/{id}/photo', { ...options, params, body: { photo } }),
+      uploadApi.PUT('/incidents/{incidentId}/photo', { ...options, params, body: { photo } }),
     );
     if (incident.id !== entry.incident.id) return { outcome: 'retry' };
     return { outcome: 'delivered', incident };
