@@ -217,6 +217,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
+    /** @description Read the routes of a GPX file without storing anything. */
     post: operations['previewRoutes'];
     delete?: never;
     options?: never;
@@ -253,6 +254,7 @@ export interface paths {
     delete: operations['deleteStage'];
     options?: never;
     head?: never;
+    /** @description Setting the status to closed also rejects the stage's active clearance request. */
     patch: operations['updateStage'];
     trace?: never;
   };
@@ -263,6 +265,7 @@ export interface paths {
       path?: never;
       cookie?: never;
     };
+    /** @description Supports If-None-Match. The ETag changes with routeVersion. */
     get: operations['getStageRoute'];
     put: operations['replaceStageRoute'];
     post?: never;
@@ -281,6 +284,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
+    /** @description Add another run: a new, closed stage with the same route. */
     post: operations['copyStage'];
     delete?: never;
     options?: never;
@@ -295,6 +299,7 @@ export interface paths {
       path?: never;
       cookie?: never;
     };
+    /** @description The incidents that the caller's role sees without opening a stage. */
     get: operations['listEventIncidents'];
     put?: never;
     post?: never;
@@ -329,6 +334,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
+    /** @description A repeated `clientId` returns 200 and the stored incident. */
     post: operations['createIncident'];
     delete?: never;
     options?: never;
@@ -473,6 +479,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
+    /** @description Returns 200 and the stage's active request if it already has one. */
     post: operations['requestClearance'];
     delete?: never;
     options?: never;
@@ -489,6 +496,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
+    /** @description Rejecting an approved request withdraws the approval. */
     post: operations['decideClearance'];
     delete?: never;
     options?: never;
@@ -505,6 +513,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
+    /** @description The only operation that sets a stage's status to cleared. */
     post: operations['acknowledgeRelease'];
     delete?: never;
     options?: never;
@@ -521,6 +530,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
+    /** @description Covers the incidents that block the stage now, not one filed or reopened later. */
     post: operations['overrideClearanceBlock'];
     delete?: never;
     options?: never;
@@ -575,6 +585,8 @@ export interface components {
     /** ClearanceOverrideCreate */
     ClearanceOverrideCreate: {
       reason: string;
+      /** @description The blocking incidents that HQ was shown. If another one blocks the stage, the override is refused with clearance_blocked. */
+      incidentIds?: string[] | null;
     };
     /** ClearanceOverrideMessage */
     ClearanceOverrideMessage: {
