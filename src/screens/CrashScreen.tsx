@@ -1,7 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { PageHeader } from '../components/ui';
+import { Banner, Button, EmptyState, PageHeader, Screen } from '../components/ui';
 
-export function CrashScreen(_props: { onRestart: () => void }): ReactElement {
-  return <PageHeader title="Crash" />;
+type Props = { onRestart: () => void };
+
+/** The error boundary's fallback. It uses no service, since one of them may be the cause. */
+export function CrashScreen({ onRestart }: Props): ReactElement {
+  return (
+    <Screen
+      header={<PageHeader title="Stagewatch" />}
+      footer={
+        <>
+          <Banner tone="warning" icon="radio" title="Something urgent? Use the radio." />
+          <Button label="Restart" icon="refresh" size="gloved" onPress={onRestart} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="construct-outline"
+        title="Something went wrong"
+        message="Your queued reports are kept and still being sent. Restart to carry on."
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { PageHeader } from '../components/ui';
+import { PageHeader, Screen } from '../components/ui';
+import { AccountSettings } from '../features/settings/AccountSettings';
+import { AlertSettings } from '../features/settings/AlertSettings';
+import { PhoneSettings } from '../features/settings/PhoneSettings';
+import type { StackScreenProps, TabScreenProps } from '../navigation/routes';
 
-export function SettingsScreen(): ReactElement {
-  return <PageHeader title="Settings" />;
+type Props = StackScreenProps<'Settings'> | TabScreenProps<'EventSettings'>;
+
+export function SettingsScreen({ navigation, route }: Props): ReactElement {
+  const onBack = route.name === 'Settings' ? navigation.goBack : undefined;
+
+  return (
+    <Screen header={<PageHeader title="Settings" onBack={onBack} />}>
+      <AlertSettings />
+      <PhoneSettings />
+      <AccountSettings />
+    </Screen>
+  );
 }

@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Text } from './Text';
 
-type Props = { title: string; children?: ReactNode };
+type Props = { title: string; trailing?: ReactNode; children?: ReactNode };
 
 /** An upper-case label above its children. */
-export function Section({ title, children }: Props): ReactElement {
+export function Section({ title, trailing, children }: Props): ReactElement {
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="overline" tone="secondary">
-        {title}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="overline" tone="secondary" style={styles.title}>
+          {title}
+        </Text>
+        {trailing}
+      </View>
       {children}
     </View>
   );
@@ -20,4 +23,6 @@ export function Section({ title, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 });

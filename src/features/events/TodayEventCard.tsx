@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Chip, Icon, RoleBadge, Text } from '../../components/ui';
+import { formatDateRange } from '../../helpers/dates';
+import { formatCount, joinDetails } from '../../helpers/format';
+import { ROLE_LABELS } from '../../helpers/labels';
+import type { MemberEvent } from '../../services/api/types';
+import { colors, spacing } from '../../theme';
+
+type Props = { event: MemberEvent; onPress: () => void };
+
+export function TodayEventCard({ event, onPress }: Props): ReactElement {
+  return (
+    <Card variant="panel" onPress={onPress} style={styles.card}>
+      <View style={styles.row}>
+        <Chip label="Today" tone="panel" dotColor={colors.onPanel.success} />
+        <Text variant="label" tone="panelSecondary" style={styles.roleLabel}>
+          {ROLE_LABELS[event.role]}
+        </Text>
+        <RoleBadge role={event.role} isOnPanel />
+      </View>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text variant="title" tone="inverse" numberOfLines={3}>
+            {event.name}
+          </Text>
+          <Text tone="panelSecondary">
+            {joinDetails(
+              formatDateRange(event.startDate, event.endDate),
+              formatCount(event.stageCount, 'stage'),
+            )}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" color={colors.panelTextSecondary} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxl },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  roleLabel: { flex: 1, textAlign: 'right' },
+  titles: { flex: 1 },
+});
