@@ -25,7 +25,10 @@ import {
 /** A report that takes longer than this is shown as unsent, without waiting for the timeout. */
 const SENDING_NOTICE_DURATION_MS = 2_000;
 
-type Props = { stageId: string };
+type Props = {
+  /** Limits the delivery confirmation to one stage. Unsent reports show whatever their stage. */
+  stageId?: string;
+};
 
 /** Tells the reporter what HQ has and has not received. Renders nothing when there is no news. */
 export function DeliveryBanners({ stageId }: Props): ReactElement | null {
@@ -80,7 +83,7 @@ function useUnfinishedDraft() {
   return useIsScreenFocused() ? draft : undefined;
 }
 
-function useReceipt(stageId: string) {
+function useReceipt(stageId: string | undefined) {
   const incident = findLatestReport(useIncidents(stageId).data ?? [], useUser().id, stageId);
   const hasPendingPhoto = usePendingPhoto(incident?.id) !== null;
   const nowMs = useServerNow();

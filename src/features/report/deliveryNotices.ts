@@ -81,10 +81,12 @@ export function getDraftNotice({ stageLabel, createdAt, timezone }: ReportDraft)
 export function findLatestReport(
   incidents: Incident[],
   userId: string,
-  stageId: string,
+  stageId?: string,
 ): Incident | undefined {
   return incidents
-    .filter((incident) => incident.reporterId === userId && incident.stageId === stageId)
+    .filter(
+      (incident) => incident.reporterId === userId && (!stageId || incident.stageId === stageId),
+    )
     .sort((first, second) => Date.parse(first.receivedAt) - Date.parse(second.receivedAt))
     .pop();
 }

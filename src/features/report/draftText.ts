@@ -36,6 +36,7 @@ export function getKmPrompt(draft: ReportDraft): { title: string; message: strin
   if (hasMeasuredKm(draft)) return { title: 'GPS found', message: 'Type a km only to change it.' };
 
   const message = 'Type the km, or send without it.';
+  if (draft.isRadioCall) return { title: 'Where is it?', message };
   if (draft.position?.isOffRoute) return { title: 'You’re off route', message };
   if (draft.position) return { title: 'Km not measured', message };
   return { title: draft.isAwaitingFix ? 'Looking for GPS…' : 'No GPS position', message };

@@ -6,17 +6,20 @@ import { getReportContext } from '../../services/reportQueue/reportContext';
 import { useOpenEvent } from '../events/useOpenEvent';
 import { useUser } from '../session/useSession';
 
+type StartReport = (stage: Stage, options?: { isRadioCall: boolean }) => void;
+
 /** Returns the Report button's handler: it captures position and time, then opens the form. */
-export function useStartReport(stage: Stage): () => void {
+export function useStartReport(): StartReport {
   const navigation = useNavigation();
   const { device, reportDrafts } = useServices();
   const event = useOpenEvent();
   const userId = useUser().id;
 
-  return () => {
+  return (stage, { isRadioCall } = { isRadioCall: false }) => {
     // The first tap of a double tap has already opened the form.
     if (!navigation.isFocused()) return;
-    const draftId = reportDrafts.start({ ...getReportContext(event, stage), userId, stage });
+    const context = getReportContext(event, stage);
+    const draftId = reportDrafts.start({ ...context, userId, stage, isRadioCall });
     device.alertPlayer.confirmTap();
     navigation.navigate('QuickReport', { draftId });
   };

@@ -1,9 +1,10 @@
+import {
+  CURRENT_FIX_MAX_AGE_MS,
+  GOOD_ACCURACY_MAX_M,
+  LAST_FIX_MAX_AGE_MS,
+} from '../tracking/fixLimits';
 import type { TrackedPosition } from '../tracking/types';
 import type { CapturedPosition } from './types';
-
-const CURRENT_FIX_MAX_AGE_MS = 10_000;
-const LAST_FIX_MAX_AGE_MS = 60_000;
-const GOOD_ACCURACY_MAX_M = 50;
 
 export function isCurrentPosition(position: TrackedPosition | null, nowMs: number): boolean {
   return position !== null && nowMs - position.fix.timestampMs <= CURRENT_FIX_MAX_AGE_MS;

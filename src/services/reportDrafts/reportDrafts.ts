@@ -47,20 +47,19 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
     if (draft?.photoFileName) photoStorage.deletePhoto(draft.photoFileName).catch(logStorageError);
   }
 
-  function getTrackedPosition(stageId: string) {
+  function isStageTracked(stageId: string) {
     const tracker = trackerStore.getState();
-    return tracker.stageId === stageId ? tracker.position : null;
+    return tracker.stageId === stageId && tracker.status !== 'stopped';
   }
 
   function waitForFix({ id, stageId }: ReportDraft) {
     const deadlineMs = Date.now() + FIX_TIMEOUT_MS;
     const timer = setTimeout(stopWaiting, FIX_TIMEOUT_MS);
-    const unsubscribe = trackerStore.subscribe(() => {
+    const unsubscribe = trackerStore.subscribe(({ position: trackedPosition }) => {
       const nowMs = Date.now();
       // Android pauses timers in the background, and a late fix would be from another place.
-      if (nowMs > deadlineMs) return stopWaiting();
+      if (nowMs > deadlineMs || !isStageTracked(stageId)) return stopWaiting();
 
-      const trackedPosition = getTrackedPosition(stageId);
       const position = capturePosition(trackedPosition, nowMs);
       if (position) updateDraft(id, { position });
       if (isCurrentPosition(trackedPosition, nowMs)) stopWaiting();
@@ -86,7 +85,8 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
     },
     start({ stage, ...context }) {
       const nowMs = Date.now();
-      const trackedPosition = getTrackedPosition(stage.id);
+      const isTracked = !context.isRadioCall && isStageTracked(stage.id);
+      const trackedPosition = isTracked ? trackerStore.getState().position : null;
       const draft: ReportDraft = {
         ...context,
         id: createId(),
@@ -94,7 +94,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
         stageLengthM: stage.lengthM,
         createdAt: new Date(nowMs).toISOString(),
         position: capturePosition(trackedPosition, nowMs),
-        isAwaitingFix: !isCurrentPosition(trackedPosition, nowMs),
+        isAwaitingFix: isTracked && !isCurrentPosition(trackedPosition, nowMs),
         fields: DEFAULT_FIELDS,
         photoFileName: null,
       };

@@ -26,6 +26,8 @@ export type ReportDraft = RecordKey &
     stageId: string;
     stageLengthM: number;
     createdAt: string;
+    /** A report of a scene elsewhere, which therefore takes no position from this phone. */
+    isRadioCall: boolean;
     position: CapturedPosition | null;
     /** True while a new fix can still replace `position`. */
     isAwaitingFix: boolean;
@@ -36,7 +38,8 @@ export type ReportDraft = RecordKey &
 /** Covers every account that has used this phone: filter by `userId`. */
 export type DraftsState = { drafts: ReportDraft[] };
 
-export type NewDraft = ReportContext & { userId: string; stage: Pick<Stage, 'id' | 'lengthM'> };
+export type NewDraft = ReportContext &
+  Pick<ReportDraft, 'userId' | 'isRadioCall'> & { stage: Pick<Stage, 'id' | 'lengthM'> };
 
 export type ReportDrafts = {
   store: StoreApi<DraftsState>;
