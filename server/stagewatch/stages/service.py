@@ -69,7 +69,7 @@ def create_stage(
 
 def update_stage(stage: StageRow, changes: StageUpdate, *, user_id: UUID) -> None:
     # A closed stage can have an active request too, so this does not depend on the old status.
-    if changes.status == StageStatus.CLOSED:
+    if changes.status == "closed":
         reject_request_on_close(stage, user_id=user_id)
     stage.number = changes.number or stage.number
     stage.name = changes.name or stage.name
