@@ -19,6 +19,7 @@ export type Invite = Schemas['Invite'];
 export type LiveMessage = Schemas['LiveMessage'];
 export type Member = Schemas['Member'];
 export type MemberEvent = Schemas['MemberEvent'];
+export type ResponseRole = Extract<Role, 'MED' | 'REC'>;
 export type Role = Schemas['Role'];
 export type RouteOption = Schemas['RouteOption'];
 export type RoutePoint = Schemas['RoutePoint'];

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Incident, IncidentDetail } from '../../services/api/types';
+import { useIncidentDetail } from './useIncidentDetail';
+import { useIncidents } from './useIncidents';
+
+export type IncidentResult = {
+  /** The newest known version. The cached list supplies it at once, and without a connection. */
+  incident: Incident | undefined;
+  detailQuery: UseQueryResult<IncidentDetail>;
+  /** The device time at which `incident` was last known to be current. */
+  updatedAtMs: number;
+};
+
+export function useIncident(incidentId: string): IncidentResult {
+  const detailQuery = useIncidentDetail(incidentId);
+  const listQuery = useIncidents();
+  const detail = detailQuery.data;
+  const listed = listQuery.data?.find(({ id }) => id === incidentId);
+  return {
+    incident: detail && (!listed || detail.version > listed.version) ? detail : listed,
+    detailQuery,
+    updatedAtMs: Math.max(detailQuery.dataUpdatedAt, listed ? listQuery.dataUpdatedAt : 0),
+  };
+}
