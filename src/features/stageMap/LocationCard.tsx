@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button, Card, IconTile, Text } from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import type { LocationPermissionState } from '../../services/device';
+import { radius, spacing } from '../../theme';
+
+/** In a shorter window the icon would push the button out of view. */
+const ICON_MIN_WINDOW_HEIGHT_DP = 700;
+
+const TEXTS = {
+  undetermined: {
+    title: 'See your km on the stage',
+    message:
+      'Your location gives your km and hazard alerts, also with the screen locked. It leaves this phone only in a report.',
+  },
+  denied: {
+    title: 'Stagewatch can’t find you',
+    message: 'Allow location for your km and hazard alerts. You can still report and type the km.',
+  },
+  approximate: {
+    title: 'Turn on precise location',
+    message:
+      'An approximate location can’t give your km or hazard alerts. You can still report and type the km.',
+  },
+};
+
+type Props = { permission: Exclude<LocationPermissionState, 'granted'> };
+
+/** Explains the permission in place of the map. A sheet would cover Report. */
+export function LocationCard({ permission }: Props): ReactElement {
+  const { device, permissions } = useServices();
+  const { height } = useWindowDimensions();
+  const { title, message } = TEXTS[permission];
+
+  return (
+    <Card style={styles.card}>
+      {height >= ICON_MIN_WINDOW_HEIGHT_DP && <IconTile icon="location-outline" isLarge />}
+      <Text role="heading" variant="subtitle" isCentered>
+        {title}
+      </Text>
+      <Text tone="secondary" isCentered>
+        {message}
+      </Text>
+      {permission === 'undetermined' ? (
+        <Button
+          label="Continue"
+          variant="dark"
+          onPress={() => void permissions.request('location')}
+          style={styles.button}
+        />
+      ) : (
+        <Button
+          label="Open settings"
+          variant="secondary"
+          onPress={() => void device.openSystemSettings()}
+          style={styles.button}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', padding: spacing.gutter, borderRadius: radius.sheet },
+  button: { alignSelf: 'stretch', marginTop: spacing.xs },
+});

@@ -1,0 +1,34 @@
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { usePermissions } from '../../hooks/device/usePermissions';
+
+/** The system prompt appears only after a tap on this explanation. */
+export function NotificationBanner(): ReactElement | null {
+  const { device } = useServices();
+  const { notifications, requestPermission } = usePermissions();
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (notifications === 'granted' || isDismissed) return null;
+
+  const bannerProps = { isFloating: true, onDismiss: () => setIsDismissed(true) };
+  return notifications === 'undetermined' ? (
+    <Banner
+      {...bannerProps}
+      tone="info"
+      icon="notifications"
+      title="Allow notifications"
+      message="Tap to get hazard alerts with the screen locked."
+      onPress={() => void requestPermission('notifications')}
+    />
+  ) : (
+    <Banner
+      {...bannerProps}
+      tone="warning"
+      icon="notifications-off"
+      title="Notifications are off"
+      message="Keep this screen on for alerts, or tap to allow them."
+      onPress={() => void device.openSystemSettings()}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { ConnectionChip, getStageStatusChip, PanelHeader } from '../../components/ui';
+import { formatLength, joinDetails } from '../../helpers/format';
+import { formatStageTitle } from '../../helpers/labels';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import type { Incident, Stage } from '../../services/api/types';
+import { HintTarget } from '../hints/HintTarget';
+import { ClearedStrip } from './ClearedStrip';
+import { PositionReadout } from './PositionReadout';
+import { StageProgressBar } from './StageProgressBar';
+
+type Props = { stage: Stage; incidents: Incident[]; hasLocation: boolean; onBack: () => void };
+
+export function StagePanel({ stage, incidents, hasLocation, onBack }: Props): ReactElement {
+  const connectionStatus = useConnectionStatus();
+
+  return (
+    <PanelHeader
+      isCompact
+      title={formatStageTitle(stage)}
+      subtitle={joinDetails(getStageStatusChip(stage).label, formatLength(stage.lengthM))}
+      trailing={<ConnectionChip status={connectionStatus} isOnPanel />}
+      onBack={onBack}
+    >
+      {hasLocation && (
+        <>
+          <HintTarget name="position">
+            <PositionReadout />
+          </HintTarget>
+          <HintTarget name="hazards">
+            <StageProgressBar lengthM={stage.lengthM} incidents={incidents} />
+          </HintTarget>
+        </>
+      )}
+      {stage.status === 'cleared' && (
+        <ClearedStrip stage={stage} isConnected={connectionStatus === 'connected'} />
+      )}
+    </PanelHeader>
+  );
+}
