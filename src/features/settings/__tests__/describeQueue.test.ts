@@ -1,0 +1,22 @@
+import { getQueueChip, getSignOutWarning } from '../describeQueue';
+
+const EMPTY_QUEUE = { isLoaded: true, queuedCount: 0, failedCount: 0, photoCount: 0 };
+
+test.each([
+  [{}, 'None'],
+  [{ isLoaded: false }, 'Unknown'],
+  [{ photoCount: 1 }, '1 photo'],
+  [{ queuedCount: 2, photoCount: 1 }, '2 queued'],
+  [{ failedCount: 1, queuedCount: 2 }, '1 failed'],
+])('the chip for %j reads "%s"', (counts, expectedLabel) => {
+  expect(getQueueChip({ ...EMPTY_QUEUE, ...counts }).label).toBe(expectedLabel);
+});
+
+test.each([
+  [{}, null],
+  [{ isLoaded: false }, 'You may have unsent reports'],
+  [{ photoCount: 1 }, 'HQ doesn’t have 1 photo yet'],
+  [{ failedCount: 1, queuedCount: 2 }, 'HQ doesn’t have 3 reports yet'],
+])('the sign-out warning for %j is %j', (counts, expectedWarning) => {
+  expect(getSignOutWarning({ ...EMPTY_QUEUE, ...counts })).toBe(expectedWarning);
+});
