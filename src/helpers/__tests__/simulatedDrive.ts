@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Coordinate, PositionFix } from '../../lib/position';
 import type { RoutePoint } from '../../services/api/types';
