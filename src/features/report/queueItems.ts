@@ -25,6 +25,7 @@ const FAILURE_TEXTS: Partial<Record<UploadFailure['code'], string>> = {
   invalid_input: 'The server refused it. Tell HQ by radio.',
   malformed_request: 'The server refused it. Tell HQ by radio.',
   not_found: 'Its stage no longer exists. Tell HQ by radio.',
+  invalid_state: 'HQ already has a photo for this report.',
 };
 
 function getFailureReason({ code }: UploadFailure): string {

@@ -1,0 +1,95 @@
+import { advanceTime, startReporting } from '../../reportQueue/__tests__/reportingHarness';
+import { DEFAULT_FIELDS } from '../draftRules';
+
+test('files a report of severity 2 and type other by default', async () => {
+  const app = await startReporting();
+  await app.fileReport();
+
+  expect(app.server.incidents).toMatchObject([{ severity: 2, type: 'other', isHazard: false }]);
+});
+
+test('files one report when Send is tapped twice', async () => {
+  const app = await startReporting();
+  const draftId = await app.fileReport();
+  app.reportDrafts.send(draftId);
+  await advanceTime();
+
+  expect(app.server.getReportRequests()).toHaveLength(1);
+});
+
+test('offers a draft again after a process kill, as it was left', async () => {
+  const app = await startReporting();
+  app.emitPosition(5100);
+  const draftId = app.tapReport();
+  app.reportDrafts.setFields(draftId, { ...DEFAULT_FIELDS, severity: 3, note: 'On its roof' });
+  app.reportDrafts.setPhoto(draftId, 'photo.jpg');
+  await advanceTime();
+  const expectedDrafts = app.getDrafts();
+  await app.restart();
+
+  expect(app.getDrafts()).toEqual(expectedDrafts);
+});
+
+test('keeps a recovered draft when a new report is filed', async () => {
+  const app = await startReporting();
+  const id = app.tapReport();
+  await advanceTime();
+  await app.restart();
+  await app.fileReport();
+
+  expect(app.getDrafts()).toMatchObject([{ id }]);
+});
+
+test('does not offer a draft whose report reached the queue before the kill', async () => {
+  const app = await startReporting({ storageLatencyMs: 5 });
+  app.device.setSignal(false);
+  const id = await app.fileReport();
+  await advanceTime(5);
+  expect(app.disk.getKeys('report-draft')).toHaveLength(1);
+  await app.restart();
+  await advanceTime(50);
+
+  expect(app.getDrafts()).toEqual([]);
+  expect(app.getEntries()).toMatchObject([{ id }]);
+});
+
+test('offers the draft again when its report could not be stored', async () => {
+  const app = await startReporting();
+  app.device.setSignal(false);
+  const id = app.tapReport();
+  await advanceTime();
+  app.disk.failingOperations.add('setItem');
+  app.reportDrafts.send(id);
+  await advanceTime();
+  app.disk.failingOperations.clear();
+  await app.restart();
+
+  expect(app.getDrafts()).toMatchObject([{ id }]);
+});
+
+test('deletes the previous photo on a retake', async () => {
+  const app = await startReporting();
+  const draftId = app.tapReport();
+  app.reportDrafts.setPhoto(draftId, 'first.jpg');
+  app.reportDrafts.setPhoto(draftId, 'second.jpg');
+
+  expect(app.device.photoStorage.deletePhoto.mock.calls).toEqual([['first.jpg']]);
+});
+
+test('leaves nothing of a discarded draft', async () => {
+  const app = await startReporting();
+  const draftId = app.tapReport();
+  app.reportDrafts.setPhoto(draftId, await app.device.photoStorage.savePhoto('uri'));
+  app.reportDrafts.discard(draftId);
+  await advanceTime(10_000);
+
+  expect(app.disk.getKeys('report-')).toEqual([]);
+  expect(app.device.photoStorage.fileNames.size).toBe(0);
+});
+
+test('removes the characters that the server would refuse from a note', async () => {
+  const app = await startReporting();
+  await app.fileReport({ note: ' Fire 🔥\0 spreading \uD83D' });
+
+  expect(app.server.incidents).toMatchObject([{ note: 'Fire 🔥 spreading' }]);
+});

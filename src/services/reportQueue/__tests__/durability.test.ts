@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+
+import { type Behaviour, BEHAVIOURS } from './incidentServer';
+import { advanceTime, type ReportingApp, startReporting } from './reportingHarness';
+
+const USER_IDS = ['user-1', 'user-2'];
+const STORAGE_LATENCY_MS = 5;
+
+type FiledReport = { clientId: string; userId: string; hasPhoto: boolean };
+
+const behaviour = fc.constantFrom(...(Object.keys(BEHAVIOURS) as Behaviour[]));
+
+const step = fc.oneof(
+  { weight: 3, arbitrary: fc.record({ action: fc.constant('file'), hasPhoto: fc.boolean() }) },
+  // The shortest waits end between a storage write and the request that follows it.
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      action: fc.constant('wait'),
+      durationMs: fc.constantFrom(1, 5, 10, 5_000, 70_000),
+    }),
+  },
+  fc.record({ action: fc.constant('setSignal'), hasSignal: fc.boolean() }),
+  fc.record({ action: fc.constant('signIn'), userId: fc.constantFrom(...USER_IDS) }),
+  fc.record({ action: fc.constantFrom('restart', 'reconnect', 'retry') }),
+);
+
+type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
+
+async function fileReport(app: ReportingApp, hasPhoto: boolean): Promise<FiledReport[]> {
+  const userId = app.getUserId();
+  if (!userId) return [];
+  const clientId = app.tapReport();
+  if (hasPhoto) app.reportDrafts.setPhoto(clientId, await app.device.photoStorage.savePhoto('uri'));
+  // No user taps Send sooner than one write after Report.
+  await advanceTime(STORAGE_LATENCY_MS);
+  app.reportDrafts.send(clientId);
+  return [{ clientId, userId, hasPhoto }];
+}
+
+async function runSteps(behaviours: Behaviour[], steps: Step[], check: typeof expectNoneLost) {
+  const app = await startReporting({ storageLatencyMs: STORAGE_LATENCY_MS });
+  const reports: FiledReport[] = [];
+  app.server.nextBehaviours = [...behaviours];
+  for (const current of steps) {
+    if (current.action === 'file') reports.push(...(await fileReport(app, current.hasPhoto)));
+    if (current.action === 'wait') await advanceTime(current.durationMs);
+    if (current.action === 'setSignal') app.device.setSignal(current.hasSignal);
+    if (current.action === 'signIn') await app.signIn(current.userId);
+    if (current.action === 'reconnect') app.emitSocketReady();
+    if (current.action === 'retry') app.reportQueue.requeue(() => true);
+    if (current.action === 'restart') {
+      await app.restart();
+      await advanceTime(2 * STORAGE_LATENCY_MS);
+    }
+    check(app, reports);
+  }
+  return { app, reports };
+}
+
+function expectNoneLost(app: ReportingApp, reports: FiledReport[]) {
+  const visibleIds = [...app.getEntries(), ...app.getDrafts()].map(({ id }) => id);
+  for (const { clientId, userId } of reports) {
+    const stored = app.server.incidents.filter((incident) => incident.clientId === clientId);
+    if (stored.length === 0) expect(visibleIds).toContain(clientId);
+    else expect(stored).toMatchObject([{ reporterId: userId }]);
+  }
+}
+
+/** Restores the network, and has each user send and retry whatever the app still shows. */
+async function recoverFromFaults(app: ReportingApp) {
+  app.server.nextBehaviours = [];
+  app.device.setSignal(true);
+  await advanceTime(130_000);
+  for (const userId of USER_IDS) {
+    await app.signIn(userId);
+    app.getDrafts().forEach(({ id }) => app.reportDrafts.send(id));
+    app.reportQueue.requeue(() => true);
+    await advanceTime(130_000);
+  }
+}
+
+const scenario = [
+  fc.array(behaviour, { maxLength: 30, size: 'max' }),
+  fc.array(step, { maxLength: 30, size: 'max' }),
+] as const;
+
+test('each report is stored once under its author, or stays visible on the phone', () =>
+  fc.assert(
+    fc.asyncProperty(...scenario, async (behaviours, steps) => {
+      await runSteps(behaviours, steps, expectNoneLost);
+    }),
+    { numRuns: 100 },
+  ));
+
+test('each report and photo arrives, and the phone empties, once the faults end', () =>
+  fc.assert(
+    fc.asyncProperty(...scenario, async (behaviours, steps) => {
+      const { app, reports } = await runSteps(behaviours, steps, () => {});
+      await recoverFromFaults(app);
+
+      const storedReports = app.server.incidents.map(({ clientId, reporterId, photoKey }) => ({
+        clientId,
+        userId: reporterId,
+        hasPhoto: photoKey !== null,
+      }));
+      expect(new Set(storedReports)).toEqual(new Set(reports));
+      expect(app.disk.getKeys('report-')).toEqual([]);
+    }),
+    { numRuns: 100 },
+  ));

@@ -1,0 +1,84 @@
+import { advanceTime, REPORT_CONTEXT, startReporting } from './reportingHarness';
+
+test('deletes the file once the photo is delivered', async () => {
+  const app = await startReporting();
+  await app.fileReport({ hasPhoto: true });
+
+  expect(app.server.incidents).toMatchObject([{ photoKey: 'photo-key' }]);
+  expect(app.device.photoStorage.fileNames.size).toBe(0);
+});
+
+test('holds a photo back while a report is on its way', async () => {
+  const app = await startReporting();
+  app.server.nextBehaviours = ['hang'];
+  await app.fileReport();
+  await app.fileReport({ hasPhoto: true });
+
+  expect(app.server.getPhotoRequests()).toHaveLength(0);
+});
+
+test('does not delay a report behind a hanging photo', async () => {
+  const app = await startReporting();
+  app.server.photoBehaviour = 'hang';
+  await app.fileReport({ hasPhoto: true });
+  await app.fileReport();
+
+  expect(app.server.incidents).toHaveLength(2);
+});
+
+test('retries a photo after a restart without sending its report again', async () => {
+  const app = await startReporting();
+  app.server.nextBehaviours = ['accept', 'networkError'];
+  await app.fileReport({ hasPhoto: true });
+  await app.restart();
+
+  expect(app.server.incidents).toMatchObject([{ photoKey: 'photo-key' }]);
+  expect(app.server.getReportRequests()).toHaveLength(1);
+});
+
+test('keeps a photo queued when a captive portal answers 200', async () => {
+  const app = await startReporting();
+  app.server.photoBehaviour = 'portalJson';
+  await app.fileReport({ hasPhoto: true });
+
+  expect(app.getEntries()).toMatchObject([{ kind: 'photo', failure: null }]);
+});
+
+test('lets a slow photo continue when the socket reconnects', async () => {
+  const app = await startReporting();
+  app.server.photoBehaviour = 'hang';
+  await app.fileReport({ hasPhoto: true });
+  app.emitSocketReady();
+  await advanceTime();
+
+  expect(app.server.getPhotoRequests()).toHaveLength(1);
+});
+
+test('delivers the report and fails the photo when its file is gone', async () => {
+  const app = await startReporting();
+  app.device.photoStorage.openPhoto.mockResolvedValue(null);
+  await app.fileReport({ hasPhoto: true });
+
+  expect(app.server.incidents).toHaveLength(1);
+  expect(app.getEntries()).toMatchObject([{ kind: 'photo', failure: { code: 'photo_missing' } }]);
+});
+
+test('uploads a photo that is added to a delivered incident', async () => {
+  const app = await startReporting();
+  await app.fileReport();
+  const fileName = await app.device.photoStorage.savePhoto('uri');
+  await app.reportQueue.addPhoto(app.server.incidents[0]!, REPORT_CONTEXT, fileName);
+  await advanceTime();
+
+  expect(app.server.incidents).toMatchObject([{ photoKey: 'photo-key' }]);
+});
+
+test('replaces a refused photo with a new one', async () => {
+  const app = await startReporting();
+  app.server.nextBehaviours = ['accept', 'invalid', 'hang'];
+  await app.fileReport({ hasPhoto: true });
+  const photoFileName = await app.device.photoStorage.savePhoto('uri');
+  await app.reportQueue.addPhoto(app.server.incidents[0]!, REPORT_CONTEXT, photoFileName);
+
+  expect(app.getEntries()).toMatchObject([{ photoFileName, failure: null }]);
+});
