@@ -29,15 +29,15 @@ const CAMERA_PERMISSION_TEXT = 'Stagewatch uses the camera to add a photo to an 
  * The Expo CLI sets it to "development" for `start`, `prebuild` and debug builds.
  */
 function readApiUrl(): string | undefined {
-  const { API_URL, NODE_ENV } = process.env;
-  const isRelease = NODE_ENV !== 'development' && NODE_ENV !== 'test';
-  if (!API_URL && !isRelease) return undefined;
+  const apiUrl = process.env.API_URL ?? '';
+  const isRelease = process.env.NODE_ENV !== 'development' && process.env.NODE_ENV !== 'test';
+  if (!apiUrl && !isRelease) return undefined;
 
   const protocols = isRelease ? ['https:'] : ['https:', 'http:'];
-  const url = API_URL && URL.canParse(API_URL) ? new URL(API_URL) : null;
+  const url = URL.canParse(apiUrl) ? new URL(apiUrl) : null;
   if (!url || !protocols.includes(url.protocol)) {
     const expected = isRelease ? 'an HTTPS address in a release build' : 'an HTTP or HTTPS address';
-    throw new Error(`API_URL must be ${expected}, received "${API_URL ?? ''}".`);
+    throw new Error(`API_URL must be ${expected}, received "${apiUrl}".`);
   }
   return `${url.origin}${url.pathname}`.replace(/\/+$/, '');
 }

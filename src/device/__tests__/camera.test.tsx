@@ -10,7 +10,7 @@ const mockContext = { resize: jest.fn(), renderAsync: async () => mockImage, rel
 
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },
-  CameraView: class extends require('react').Component {
+  CameraView: class extends jest.requireActual('react').Component {
     takePictureAsync = mockTakePicture;
     render() {
       return null;

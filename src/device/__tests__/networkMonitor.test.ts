@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { createNetworkMonitor } from '../networkMonitor';
 
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
 const API_URL = 'https://api.example.org';

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { photoStorage } from '../photoStorage';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 async function saveCapturedPhoto(content = 'jpeg') {
   const temporaryFile = new File(Paths.cache, 'capture.jpg');

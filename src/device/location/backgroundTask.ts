@@ -5,6 +5,7 @@ import { createListeners } from '../../lib/listeners';
 import { colors } from '../../theme';
 
 const TASK_NAME = 'stage-location';
+const TIMER_WINDOW_MS = 50;
 
 /** A distance interval of 0 keeps fixes coming for a crew that stands at its post. */
 export const UPDATE_OPTIONS: Location.LocationOptions = {
@@ -32,11 +33,15 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 // The system can start the bundle without any UI to run the task, so it is defined at module scope.
 const taskLocations = createListeners<Location.LocationObject>();
 
-TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
-  TASK_NAME,
+type TaskData = { locations?: Location.LocationObject[] } | null;
+
+TaskManager.defineTask<TaskData>(TASK_NAME, async ({ data }) => {
   // An error, such as a temporary loss of GPS, arrives without locations and does not end the task.
-  async ({ data }) => data?.locations?.forEach(taskLocations.emit),
-);
+  data?.locations?.forEach(taskLocations.emit);
+  // In the background, Android fires timers only on a frame during which a task is running.
+  // Waiting for a timer lets every due retry, timeout and reconnect fire once per fix.
+  await new Promise((resolve) => setTimeout(resolve, TIMER_WINDOW_MS));
+});
 
 export type BackgroundTask = {
   /** Starts the task and resolves to a release function. The last release stops the task. */
