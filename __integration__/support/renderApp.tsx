@@ -10,7 +10,7 @@ import { buildEvent, buildStage, buildUser } from './factories';
 import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from './fakeDevice';
 
 // expo-crypto's native module is absent under Jest.
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 type AppOptions = FakeDeviceOptions &
   Partial<ServerData> & {

@@ -57,7 +57,7 @@ export function Preview({ apiUrl }: PreviewProps): ReactElement {
               <a
                 key={hostname}
                 href={getPhoneUrl(hostname)}
-                target={hostname}
+                target={hostname === window.location.hostname ? '_self' : hostname}
                 aria-current={hostname === window.location.hostname}
               >
                 Phone {index + 1}

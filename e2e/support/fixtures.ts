@@ -71,6 +71,7 @@ type Fixtures = {
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
 };
 
+/* eslint no-empty-pattern: ['warn', { allowObjectPatternsAsParameters: true }] -- Playwright requires the pattern. */
 export const test = base.extend<Fixtures>({
   rally: async ({}, provide) => {
     const rally = await Rally.create();

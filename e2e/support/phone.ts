@@ -1,13 +1,12 @@
-import { type Locator, type Page, type Route, test } from '@playwright/test';
-import path from 'node:path';
+import type { Locator, Page, Route } from '@playwright/test';
 
 import { matchRoute } from '../../__integration__/support/matchRoute';
-import { PROJECT_DIRECTORY } from '../../dev/scripts/settings';
 import type { PhoneState, SimulatedPermissions } from '../../dev/standIns/phoneState';
 import { getRoutePosition } from '../../dev/standIns/routePosition';
 import type { AlertMessage } from '../../src/services/device';
 import { API_URL } from './addresses';
 import type { RallyStage } from './rally';
+import { captureScreenshot } from './screenshot';
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -20,7 +19,6 @@ export type ScreenSize = keyof typeof VIEWPORTS;
 export const ALL_SIZES = Object.keys(VIEWPORTS) as ScreenSize[];
 
 const DRIVE_SPEED_MPS = 25;
-const ANIMATION_DURATION_MS = 600;
 
 /** One app instance in its own browser context, with the controls of its stand-ins. */
 export class Phone {
@@ -112,16 +110,11 @@ export class Phone {
     return () => void (isFailing = false);
   }
 
-  /** Writes screenshots/<test file>/<name>.png, with the size as a suffix unless it is `phone`. */
+  /** Captures one screenshot per size. A size other than `phone` becomes a suffix of `name`. */
   async capture(name: string, sizes: ScreenSize[] = [this.size]) {
-    const area = path.parse(test.info().file).name;
     for (const size of sizes) {
       await this.page.setViewportSize(VIEWPORTS[size]);
-      await this.page.waitForTimeout(ANIMATION_DURATION_MS);
-      const fileName = size === 'phone' ? `${name}.png` : `${name}-${size}.png`;
-      await this.page.screenshot({
-        path: path.join(PROJECT_DIRECTORY, 'screenshots', area, fileName),
-      });
+      await captureScreenshot(this.page, size === 'phone' ? name : `${name}-${size}`);
     }
     await this.page.setViewportSize(VIEWPORTS[this.size]);
   }
