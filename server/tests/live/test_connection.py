@@ -1,5 +1,6 @@
 import pytest
 
+from stagewatch.live import publisher
 from tests.factories import post_report
 from tests.threaded_server import (
     receive_close_code,
@@ -100,3 +101,14 @@ def test_lost_listener_connection_closes_sockets_and_recovers(subscribe, databas
     websocket = subscribe(hq)
     incident = post_report(hq, stage)
     assert receive_message(websocket)["data"] == incident
+
+
+def test_message_too_large_for_a_notification_makes_clients_refetch(
+    subscribe, hq, stage, monkeypatch
+):
+    monkeypatch.setattr(publisher, "MAX_PAYLOAD_BYTES", 100)
+    websocket = subscribe(hq)
+
+    hq.client.patch(f"/stages/{stage.id}", json={"status": "live"})
+
+    assert receive_close_code(websocket) == 1013
