@@ -1,13 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { formatTimeAgo } from '../../helpers/format';
+import { useDeviceNow } from '../../hooks/useDeviceNow';
 import { colors, radius, spacing, touchTarget } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const AGE_UPDATE_INTERVAL_MS = 15_000;
 
 type Props = {
   /** The device time of the last successful fetch, such as a query's `dataUpdatedAt`. */
@@ -18,12 +17,7 @@ type Props = {
 
 /** Marks the data below it as cached and gives its age. */
 export function OfflineNotice({ updatedAtMs, onRetry, style }: Props): ReactElement {
-  const [nowMs, setNowMs] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), AGE_UPDATE_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useDeviceNow();
 
   return (
     <View style={[styles.notice, style]}>

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner, Row, RowGroup, Section, SeverityIcon } from '../../components/ui';
-import { formatAge, formatKmPosition, joinDetails } from '../../helpers/format';
-import { formatIncidentTitle, formatStageCode, SEVERITY_LABELS } from '../../helpers/labels';
+import { Banner, Section } from '../../components/ui';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useIncidents } from '../../hooks/incidents/useIncidents';
-import { useStage } from '../../hooks/stages/useStages';
+import { useStages } from '../../hooks/stages/useStages';
 import { useServerNow } from '../../hooks/useServerNow';
-import type { Incident } from '../../services/api/types';
+import { IncidentRow } from '../incidents/IncidentRow';
 import { selectAssignments } from './selectAssignments';
 
 /** For Medical and Recovery. A failed fetch is shown, because silence reads as "nothing to do". */
 export function AssignmentList(): ReactElement | null {
+  const navigation = useNavigation();
+  const nowMs = useServerNow();
+  const stages = useStages().data;
   const { role } = useOpenEvent();
   const incidents = useIncidents();
   const assignments = selectAssignments(incidents.data ?? [], role);
@@ -21,7 +22,14 @@ export function AssignmentList(): ReactElement | null {
   return (
     <Section title="Assigned to you">
       {assignments.map((incident) => (
-        <AssignmentCard key={incident.id} incident={incident} />
+        <IncidentRow
+          key={incident.id}
+          incident={incident}
+          stage={stages?.find(({ id }) => id === incident.stageId)}
+          viewerRole={role}
+          nowMs={nowMs}
+          onPress={(incidentId) => navigation.navigate('IncidentDetail', { incidentId })}
+        />
       ))}
       {incidents.isError && (
         <Banner
@@ -33,32 +41,5 @@ export function AssignmentList(): ReactElement | null {
         />
       )}
     </Section>
-  );
-}
-
-function AssignmentCard({ incident }: { incident: Incident }): ReactElement {
-  const navigation = useNavigation();
-  const stage = useStage(incident.stageId);
-  const ageMs = useServerNow() - Date.parse(incident.occurredAt);
-  const isAcknowledged = incident.status === 'acknowledged';
-  const kmText = formatKmPosition(incident.distanceFromStartM);
-  const title = formatIncidentTitle(incident);
-  const subtitle = joinDetails(
-    stage ? `${formatStageCode(stage)} ${kmText}` : kmText,
-    formatAge(ageMs),
-    isAcknowledged && 'Acknowledged',
-  );
-
-  return (
-    <RowGroup variant={isAcknowledged ? 'plain' : 'danger'}>
-      <Row
-        leading={<SeverityIcon severity={incident.severity} />}
-        title={title}
-        subtitle={subtitle}
-        isTitleBold
-        aria-label={`${SEVERITY_LABELS[incident.severity]}, ${title}, ${subtitle}`}
-        onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}
-      />
-    </RowGroup>
   );
 }
