@@ -28,7 +28,10 @@ export function createSimulatedLocation(store: PhoneStateStore): SimulatedLocati
 
   function emitCurrentFix() {
     const { position } = store.getState();
-    if (position) emitFix({ ...position, timestampMs: Date.now() });
+    if (!position) return;
+    const { compassHeading, ...reading } = position;
+    emitFix({ ...reading, timestampMs: Date.now() });
+    if (compassHeading !== undefined) compassListeners.emit(compassHeading);
   }
 
   emitCurrentFix();

@@ -9,7 +9,7 @@ export type SimulatedPermissions = {
   notifications: PermissionState;
 };
 
-export type SimulatedPosition = Omit<PositionFix, 'timestampMs'>;
+export type SimulatedPosition = Omit<PositionFix, 'timestampMs'> & { compassHeading?: number };
 
 /** The conditions that the stand-ins report. The panel and the tests change them. */
 export type PhoneState = {

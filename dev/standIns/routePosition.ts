@@ -6,7 +6,7 @@ export const GOOD_ACCURACY_M = 5;
 
 /**
  * Returns what a receiver reports `distanceM` along the route. A negative `speedMps` drives toward
- * the start. At rest there is no heading.
+ * the start. At rest only the compass has a heading.
  */
 export function getRoutePosition(
   routePoints: RoutePoint[],
@@ -15,5 +15,12 @@ export function getRoutePosition(
 ): SimulatedPosition {
   const { lat, lng, heading: routeHeading } = locateDistance(routePoints, distanceM);
   const heading = speedMps < 0 ? (routeHeading + 180) % 360 : routeHeading;
-  return { lat, lng, heading: speedMps ? heading : null, speedMps: Math.abs(speedMps), accuracyM };
+  return {
+    lat,
+    lng,
+    heading: speedMps ? heading : null,
+    compassHeading: heading,
+    speedMps: Math.abs(speedMps),
+    accuracyM,
+  };
 }
