@@ -8,6 +8,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { SheetHost } from '../components/ui';
 import { useServices } from '../context/ServicesContext';
+import { AlertHost } from '../features/alerts/AlertHost';
 import { useOptionalOpenEvent } from '../hooks/events/useOpenEvent';
 import { colors } from '../theme';
 import { buildEventStack, getOpenedStageId } from './navigationState';
@@ -41,9 +42,11 @@ export function RootNavigator(): ReactElement {
       initialState={initialState}
       onStateChange={(state) => selection.setOpenedStage(getOpenedStageId(state))}
     >
-      <SheetHost>
-        <RootStack />
-      </SheetHost>
+      <AlertHost>
+        <SheetHost>
+          <RootStack />
+        </SheetHost>
+      </AlertHost>
     </NavigationContainer>
   );
 }

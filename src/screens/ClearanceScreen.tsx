@@ -1,7 +1,49 @@
 import type { ReactElement } from 'react';
 
-import { PageHeader } from '../components/ui';
+import { PageHeader, QueryView, Screen, StageStatusChip } from '../components/ui';
+import { ClearanceHistory } from '../features/clearance/ClearanceHistory';
+import { ClearanceIncidents } from '../features/clearance/ClearanceIncidents';
+import { ClearanceSummaryCard } from '../features/clearance/ClearanceSummaryCard';
+import { MissingStage } from '../features/stageMap/MissingStage';
+import { getStageClearance } from '../helpers/clearance';
+import { formatStageTitle } from '../helpers/labels';
+import { useClearance } from '../hooks/clearance/useClearance';
+import { useStage } from '../hooks/stages/useStages';
+import { useIsOffline } from '../hooks/useIsOffline';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function ClearanceScreen(): ReactElement {
-  return <PageHeader title="Clearance" />;
+export function ClearanceScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Clearance'>): ReactElement {
+  const stage = useStage(route.params.stageId);
+  const clearanceQuery = useClearance();
+  const isOffline = useIsOffline();
+  if (!stage) return <MissingStage onBack={navigation.goBack} />;
+
+  return (
+    <Screen
+      header={
+        <PageHeader
+          title="Clearance"
+          subtitle={formatStageTitle(stage)}
+          onBack={navigation.goBack}
+          trailing={<StageStatusChip stage={stage} />}
+        />
+      }
+    >
+      <QueryView query={clearanceQuery} errorTitle="Can’t load the clearance" isOffline={isOffline}>
+        {(clearance) => (
+          <>
+            <ClearanceSummaryCard
+              stage={stage}
+              stageClearance={getStageClearance(stage, clearance.requests)}
+            />
+            <ClearanceIncidents stage={stage} />
+            <ClearanceHistory stage={stage} clearance={clearance} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -25,6 +25,8 @@ export const colors = {
   /** Unselected toggles and radio buttons, and steps that are still to come. */
   inactive: '#8793A8',
   scrim: 'rgba(10, 16, 32, 0.55)',
+  /** Lightens any dark background. */
+  highlight: 'rgba(255, 255, 255, 0.16)',
   transparent: 'transparent',
   /** Variants that keep their contrast on the navy panel. */
   onPanel: { accent: '#6C93FF', success: '#3DDC97', warning: '#FFC933', danger: '#FF6B62' },

@@ -25,7 +25,7 @@ export { RoleBadge } from './RoleBadge';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
-export { ScreenStatusBar } from './ScreenStatusBar';
+export { IsUnderDarkBarContext, ScreenStatusBar } from './ScreenStatusBar';
 export { Section } from './Section';
 export { SeverityIcon } from './SeverityIcon';
 export { Sheet } from './Sheet';

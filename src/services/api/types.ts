@@ -3,7 +3,9 @@ import type { components } from './schema';
 type Schemas = components['schemas'];
 
 export type Clearance = Schemas['Clearance'];
+export type ClearanceDecision = Schemas['ClearanceDecision'];
 export type ClearanceOverride = Schemas['ClearanceOverride'];
+export type ClearanceOverrideCreate = Schemas['ClearanceOverrideCreate'];
 export type ClearanceRequest = Schemas['ClearanceRequest'];
 export type ClearanceState = Schemas['ClearanceState'];
 export type ErrorBody = Schemas['ErrorBody'];
@@ -27,4 +29,5 @@ export type Severity = Incident['severity'];
 export type Stage = Schemas['Stage'];
 export type StageRoute = Schemas['StageRoute'];
 export type StageStatus = Schemas['StageStatus'];
+export type StageUpdate = Schemas['StageUpdate'];
 export type User = Schemas['User'];

@@ -1,7 +1,7 @@
 import type { LiveMessage } from '../api/types';
 import { type LiveSocketOptions, openLiveSocket } from './liveSocket';
 
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 
 /**
  * - `current`: the socket is subscribed and everything was fetched after that, so no change is

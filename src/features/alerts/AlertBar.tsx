@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../../components/ui';
+import { joinDetails } from '../../helpers/format';
+import type { EventAlert } from '../../services/eventAlerts/types';
+import { colors, CONTENT_MAX_WIDTH_DP, spacing } from '../../theme';
+
+type Props = { alert: EventAlert; otherCount: number; onDismiss: () => void };
+
+export function AlertBar({ alert, otherCount, onDismiss }: Props): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { incidentId, stageId } = alert;
+
+  function openSubject(): void {
+    if (incidentId) navigation.navigate('IncidentDetail', { incidentId });
+    else navigation.navigate('Clearance', { stageId });
+  }
+
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top + spacing.xs }]}>
+      <Banner
+        tone={alert.isUrgent ? 'danger' : 'info'}
+        icon={alert.topic === 'clearance' && !alert.isUrgent ? 'flag' : 'warning'}
+        title={alert.title}
+        message={joinDetails(alert.body, otherCount > 0 && `${otherCount} more`)}
+        onPress={openSubject}
+        onDismiss={alert.isRepeating ? undefined : onDismiss}
+        style={styles.banner}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: spacing.sm, alignItems: 'center', backgroundColor: colors.panel },
+  banner: { width: '100%', maxWidth: CONTENT_MAX_WIDTH_DP },
+});

@@ -1,0 +1,139 @@
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, IconButton, Text, useBackButton } from '../../components/ui';
+import { formatLength, joinDetails } from '../../helpers/format';
+import { useOpenEvent } from '../../hooks/events/useOpenEvent';
+import { useStartReport } from '../../hooks/reports/useStartReport';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { colors, CONTENT_MAX_WIDTH_DP, radius, spacing, touchTarget } from '../../theme';
+import { REPORT_BUTTON_MARGIN_DP, ReportButton } from '../stageMap/ReportButton';
+import { AcknowledgeAction } from './AcknowledgeAction';
+import { getReleaseBannerState } from './releaseBannerState';
+import { ReleaseHazards } from './ReleaseHazards';
+import type { PendingRelease } from './usePendingRelease';
+
+/** On a shorter screen the emblem is left out, so that the hazards stay in view. */
+const EMBLEM_MIN_HEIGHT_DP = 740;
+
+/**
+ * The 0 car's full-screen notice of an approved request. While a stage is opened, Report keeps its
+ * position on the banner, so that a tap meant for it neither fails nor acknowledges the release.
+ */
+export function ReleaseBanner({
+  stage,
+  request,
+  openedStage,
+  onMinimise,
+}: PendingRelease): ReactElement {
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - (openedStage ? touchTarget.report : 0);
+  const hasEmblem = freeHeight >= EMBLEM_MIN_HEIGHT_DP;
+  const { timezone } = useOpenEvent();
+  const status = useConnectionStatus();
+  const banner = getReleaseBannerState({ stage, request, status, timezone });
+  const startReport = useStartReport();
+  useBackButton(onMinimise);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-label={banner.title}
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          backgroundColor: colors[banner.tone],
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      <IconButton
+        icon="chevron-down"
+        label="Minimise"
+        variant="inverse"
+        onPress={onMinimise}
+        style={styles.minimise}
+      />
+      <ScrollView contentContainerStyle={[styles.column, styles.content]}>
+        <View aria-live="assertive" style={styles.summary}>
+          {hasEmblem && (
+            <View style={styles.emblem}>
+              <Icon name={banner.icon} size={64} color={colors.textInverse} />
+            </View>
+          )}
+          <Text
+            role="heading"
+            variant="readout"
+            tone="inverse"
+            isCentered
+            style={hasEmblem ? styles.title : styles.compactTitle}
+          >
+            {banner.title}
+          </Text>
+          <Text variant="heading" tone="inverse" isCentered>
+            {joinDetails(stage.name, formatLength(stage.lengthM))}
+          </Text>
+          <Text tone="inverse" isCentered>
+            {banner.message}
+          </Text>
+        </View>
+        <ReleaseHazards stageId={stage.id} />
+      </ScrollView>
+      <View style={[styles.column, styles.actions]}>
+        {banner.canAcknowledge && (
+          <AcknowledgeAction
+            requestId={request.id}
+            variant={banner.tone === 'panel' ? 'primary' : 'dark'}
+          />
+        )}
+        {openedStage && (
+          <View style={styles.report}>
+            <ReportButton onPress={() => startReport(openedStage)} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const EMBLEM_SIZE_DP = 132;
+
+const styles = StyleSheet.create({
+  minimise: {
+    alignSelf: 'flex-end',
+    marginRight: spacing.sm,
+    width: touchTarget.gloved,
+    height: touchTarget.gloved,
+  },
+  column: {
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH_DP,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+    gap: spacing.sm,
+  },
+  content: { flexGrow: 1 },
+  summary: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+  emblem: {
+    width: EMBLEM_SIZE_DP,
+    height: EMBLEM_SIZE_DP,
+    marginBottom: spacing.lg,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.highlight,
+  },
+  title: { maxWidth: 320, fontSize: 48, lineHeight: 54 },
+  compactTitle: { fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
+  actions: { paddingTop: spacing.md, paddingBottom: REPORT_BUTTON_MARGIN_DP },
+  report: { alignSelf: 'center', marginTop: spacing.sm },
+});

@@ -1,0 +1,109 @@
+import { formatQuote, REJECTION_LABELS, type StageClearance } from '../../helpers/clearance';
+import { formatAge, joinDetails } from '../../helpers/format';
+import type { Role } from '../../services/api/types';
+
+export type ClearanceAction = 'request' | 'decide' | 'withdraw' | 'acknowledge' | 'closeStage';
+
+export type ClearanceSummary = {
+  tone: 'panel' | 'success' | 'danger';
+  overline: string;
+  title: string;
+  message: string;
+  action: ClearanceAction | null;
+};
+
+export type ClearanceSummaryInput = StageClearance & {
+  role: Role;
+  /** The cached data is known to be current. */
+  isConfirmed: boolean;
+  nowMs: number;
+};
+
+const HOLD_MESSAGE = 'A Critical incident is unresolved. Hold the cars.';
+
+const UNCONFIRMED = {
+  tone: 'panel',
+  title: 'Release can’t be confirmed',
+  message: 'Check by radio before cars start. Stay off the road.',
+} as const;
+
+function formatWait(subject: string, since: string | null | undefined, nowMs: number): string {
+  return joinDetails(`Waiting for ${subject}`, since && formatAge(nowMs - Date.parse(since)));
+}
+
+function summariseIdle(input: ClearanceSummaryInput): ClearanceSummary {
+  const { role, isBlocked, latestRequest } = input;
+  const isOwnTurn = role === 'RACB';
+  const rejection = latestRequest?.rejectionReason;
+  const instruction = isOwnTurn
+    ? 'When every post is ready, ask HQ to release the stage.'
+    : 'RACB asks first. HQ then approves, and the 0 car acknowledges.';
+  return {
+    tone: 'panel',
+    overline: isBlocked ? 'Blocked' : `Waiting for ${isOwnTurn ? 'you' : 'RACB'}`,
+    title: rejection ? REJECTION_LABELS[rejection] : 'Not released',
+    message: isBlocked
+      ? 'A release can’t be requested while a Critical incident is unresolved.'
+      : ((rejection && formatQuote(latestRequest.decisionNote)) ?? instruction),
+    action: isOwnTurn ? 'request' : null,
+  };
+}
+
+function summariseRequested(input: ClearanceSummaryInput): ClearanceSummary {
+  const { role, latestRequest, nowMs } = input;
+  const isOwnTurn = role === 'HQ';
+  return {
+    tone: 'panel',
+    overline: formatWait(isOwnTurn ? 'you' : 'HQ', latestRequest?.requestedAt, nowMs),
+    title: role === 'RACB' ? 'Release requested' : 'RACB requests release',
+    message: formatQuote(latestRequest?.note ?? null) ?? 'The stage is not released yet.',
+    action: isOwnTurn ? 'decide' : null,
+  };
+}
+
+function summariseApproved(input: ClearanceSummaryInput): ClearanceSummary {
+  const { role, isBlocked, isConfirmed, latestRequest, nowMs } = input;
+  const actionByRole: Partial<Record<Role, ClearanceAction>> = { HQ: 'withdraw', 0: 'acknowledge' };
+  const action = actionByRole[role] ?? null;
+  if (isBlocked) {
+    const title = 'Release on hold';
+    return { tone: 'danger', overline: 'Do not start', title, message: HOLD_MESSAGE, action };
+  }
+  if (!isConfirmed) return { ...UNCONFIRMED, overline: 'Last known: approved', action };
+  return {
+    tone: 'panel',
+    overline: formatWait(role === '0' ? 'you' : 'the 0 car', latestRequest?.approvedAt, nowMs),
+    title: 'HQ approved the release',
+    message: 'The stage is cleared once the 0 car acknowledges.',
+    action,
+  };
+}
+
+function summariseCleared(input: ClearanceSummaryInput): ClearanceSummary {
+  const { role, isBlocked, isConfirmed } = input;
+  if (isBlocked) {
+    const action = role === 'HQ' ? 'closeStage' : null;
+    const title = 'Stage is not clear';
+    return { tone: 'danger', overline: 'Do not start', title, message: HOLD_MESSAGE, action };
+  }
+  if (!isConfirmed) return { ...UNCONFIRMED, overline: 'Last known: cleared', action: null };
+  return {
+    tone: 'success',
+    overline: 'All three steps done',
+    title: 'Stage cleared',
+    message: 'Cleared: cars may start. Stay off the road.',
+    action: null,
+  };
+}
+
+const SUMMARISERS = {
+  idle: summariseIdle,
+  requested: summariseRequested,
+  approved: summariseApproved,
+  cleared: summariseCleared,
+};
+
+/** Tells `role` its next action, or whom it is waiting for. */
+export function getClearanceSummary(input: ClearanceSummaryInput): ClearanceSummary {
+  return SUMMARISERS[input.phase](input);
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { getStageClearance } from '../../helpers/clearance';
+import type { ClearanceRequest, Stage } from '../../services/api/types';
+
+export type PendingRelease = {
+  stage: Stage;
+  request: ClearanceRequest;
+  openedStage: Stage | null;
+  onMinimise: () => void;
+};
+
+/** The approved request that the 0 car has neither acknowledged nor minimised. */
+export function usePendingRelease(): PendingRelease | null {
+  const { store } = useServices().openEvent;
+  const state = useStore(store, (current) => (current.event?.role === '0' ? current : null));
+  const [minimisedKeys, setMinimisedKeys] = useState<string[]>([]);
+  if (!state?.clearance) return null;
+
+  for (const stage of state.stages ?? []) {
+    const { phase, latestRequest: request } = getStageClearance(stage, state.clearance.requests);
+    if (phase !== 'approved' || !request) continue;
+    // A block and its end both change the stage's version, which brings the banner back.
+    const key = `${request.id} ${stage.version}`;
+    if (minimisedKeys.includes(key)) continue;
+    const onMinimise = (): void => setMinimisedKeys([...minimisedKeys, key]);
+    return { stage, request, openedStage: state.openedStage, onMinimise };
+  }
+  return null;
+}
