@@ -7,7 +7,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import openapiTS, { astToString, type OpenAPI3, type SchemaObject } from 'openapi-typescript';
-import * as prettier from 'prettier';
+import prettier from 'prettier';
 import ts from 'typescript';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');

@@ -12,7 +12,7 @@ import { createCoreServices } from '../coreServices';
 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
-export function useCleanStorageAndFakeTimers() {
+export function installTestHooks() {
   beforeEach(async () => {
     await AsyncStorage.clear();
     jest.useFakeTimers();

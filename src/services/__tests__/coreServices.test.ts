@@ -12,10 +12,10 @@ import {
   connectAs,
   createServedDevice,
   startCore,
-  useCleanStorageAndFakeTimers,
+  installTestHooks,
 } from './coreFixture';
 
-useCleanStorageAndFakeTimers();
+installTestHooks();
 
 const PERSIST_DELAY_MS = 2_000;
 

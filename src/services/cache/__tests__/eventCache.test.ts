@@ -3,9 +3,9 @@ import {
   buildIncident,
   buildStage,
 } from '../../../../__integration__/support/factories';
-import { connectAs, useCleanStorageAndFakeTimers } from '../../__tests__/coreFixture';
+import { connectAs, installTestHooks } from '../../__tests__/coreFixture';
 
-useCleanStorageAndFakeTimers();
+installTestHooks();
 
 async function applyMessages(...messages) {
   const { core } = await connectAs('MED');

@@ -5,14 +5,9 @@ import {
   STAGE_ID,
 } from '../../../../__integration__/support/factories';
 import { buildErrorResponse } from '../../../../__integration__/support/fakeServer';
-import {
-  advanceTime,
-  connectAs,
-  openEventAs,
-  useCleanStorageAndFakeTimers,
-} from '../../__tests__/coreFixture';
+import { advanceTime, connectAs, openEventAs, installTestHooks } from '../../__tests__/coreFixture';
 
-useCleanStorageAndFakeTimers();
+installTestHooks();
 
 const countIncidentFetches = (device) =>
   device.server.getRequests('GET /events/:id/incidents').length;

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildIncident, STAGE_ID } from '../../../../__integration__/support/factories';
-import { advanceTime, connectAs, useCleanStorageAndFakeTimers } from '../../__tests__/coreFixture';
+import { advanceTime, connectAs, installTestHooks } from '../../__tests__/coreFixture';
 
-useCleanStorageAndFakeTimers();
+installTestHooks();
 
 const isAssigned = (incident) => incident.assignedRole === 'MED';
 const isOnOpenedStage = (incident) => incident.stageId === STAGE_ID;
