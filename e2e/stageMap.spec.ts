@@ -77,7 +77,7 @@ test('a start without signal reopens the last stage and alerts', async ({ rally,
   await phone.restart();
 
   await expect(phone.page.getByLabel('4.4 km from the start')).toBeVisible();
-  await expect(phone.page.getByText('New hazards may be missing')).toBeVisible();
+  await expect(phone.page.getByText('Hazards may be missing')).toBeVisible();
   await phone.driveTo(4.75);
   await expect(getHazardBanner(phone)).toBeVisible();
 });
@@ -111,6 +111,28 @@ test('Report works while a first-run hint is open', async ({ rally, openPhone })
 
   await expect.poll(() => rally.fetchIncidents()).toMatchObject([{ distanceFromStartM: 3000 }]);
   await expect(phone.page.getByText('Report in two taps')).toBeHidden();
+});
+
+test('an alert ends the first-run hints', async ({ rally, openPhone }) => {
+  const preferences = { hasSeenHints: false };
+  const phone = await openPhone({ rally, role: 'MED', stage: rally.stage, km: 3, preferences });
+  const hint = phone.page.getByText('Report in two taps');
+  await expect(hint).toBeVisible();
+
+  await rally.assignIncident(await rally.fileIncident(CRASH), 'MED');
+
+  await expect(hint).toBeHidden();
+});
+
+test('a hazard reaches a locked phone as a notification', async ({ rally, openPhone }) => {
+  await rally.fileIncident(CRASH);
+  const phone = await openPhone({ rally, role: '000', stage: rally.stage, km: 4.4 });
+  await expect(getCrashPin(phone, 'Open')).toBeVisible();
+
+  await phone.setLocked(true);
+  await phone.driveTo(4.75);
+
+  expect(JSON.stringify(await phone.getOutputs())).toMatch(/Crash in \d+ m/);
 });
 
 test('banners leave Report free on a small phone', async ({ rally, openPhone }) => {

@@ -93,7 +93,7 @@ test('a cleared stage', async ({ rally, openPhone }) => {
   await rally.hq.api.POST('/clearance/{requestId}/decide', { params, body: { approved: true } });
   await zeroCar.api.POST('/clearance/{requestId}/ack', { params });
   const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 4.2 });
-  await expect(phone.page.getByText('cars may start')).toBeVisible();
+  await expect(phone.page.getByRole('alert').getByText('cars may start')).toBeVisible();
   await phone.capture('cleared', PHONE_SIZES);
 
   await phone.setSignal(false);
@@ -119,7 +119,14 @@ test('first-run hints', async ({ rally, openPhone }) => {
   await fileIncidents(rally);
   for (const size of PHONE_SIZES) {
     const preferences = { hasSeenHints: false };
-    const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 5, preferences, size });
+    const phone = await openPhone({
+      rally,
+      role: 'CC',
+      stage: rally.stage,
+      km: 5,
+      preferences,
+      size,
+    });
     for (const [index, buttonName] of ['Next', 'Next', 'Done'].entries()) {
       await expect(getButton(phone, buttonName)).toBeVisible();
       await phone.capture(`hint-${index + 1}`);
@@ -136,4 +143,6 @@ test('the demo rally', async ({ demoRally, openPhone }) => {
   await phone.capture('demo-following');
   await getButton(phone, 'Show the whole stage').click();
   await phone.capture('demo-overview');
+  await phone.standAt(10.9, { accuracyM: 120 });
+  await phone.capture('demo-widest-readout', PHONE_SIZES);
 });

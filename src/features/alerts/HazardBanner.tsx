@@ -15,7 +15,7 @@ export function HazardBanner({ style }: Props): ReactElement | null {
 }
 
 /** The second line names the most severe of the further hazards, so a nearer one never hides it. */
-export function getHazardBannerTexts([nearest, ...others]: HazardAhead[]): {
+function getHazardBannerTexts([nearest, ...others]: HazardAhead[]): {
   title: string;
   message: string;
 } | null {

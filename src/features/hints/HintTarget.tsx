@@ -6,7 +6,7 @@ import { HINTS, type HintName } from './hints';
 
 const MeasuredView = walkthroughable<ViewProps>(View);
 
-type Props = { name: HintName; children: ReactNode };
+type Props = { name: HintName; children?: ReactNode };
 
 /** Marks what a hint points at. It must be inside a `HintTour`. */
 export function HintTarget({ name, children }: Props): ReactElement {

@@ -40,7 +40,7 @@ export function LocationCard({ permission }: Props): ReactElement {
       <Text role="heading" variant="subtitle" isCentered>
         {title}
       </Text>
-      <Text tone="secondary" isCentered>
+      <Text tone="secondary" isCentered style={styles.message}>
         {message}
       </Text>
       {permission === 'undetermined' ? (
@@ -63,6 +63,14 @@ export function LocationCard({ permission }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', padding: spacing.gutter, borderRadius: radius.sheet },
+  card: {
+    alignItems: 'center',
+    padding: spacing.gutter,
+    borderRadius: radius.sheet,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+  },
+  message: { maxWidth: 270 },
   button: { alignSelf: 'stretch', marginTop: spacing.xs },
 });

@@ -18,7 +18,7 @@ export function NotificationBanner(): ReactElement | null {
       tone="info"
       icon="notifications"
       title="Allow notifications"
-      message="Tap to get hazard alerts with the screen locked."
+      message="For alerts with the screen locked"
       onPress={() => void requestPermission('notifications')}
     />
   ) : (
@@ -27,7 +27,7 @@ export function NotificationBanner(): ReactElement | null {
       tone="warning"
       icon="notifications-off"
       title="Notifications are off"
-      message="Keep this screen on for alerts, or tap to allow them."
+      message="Keep the screen on to get alerts"
       onPress={() => void device.openSystemSettings()}
     />
   );

@@ -1,31 +1,41 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import { useTracker } from '../../hooks/tracking/useTracker';
 import { colors, spacing, typography } from '../../theme';
 import { getReadoutState, UNKNOWN_VALUE } from './readoutState';
 
-/** The readout is one row at every text size, and is large to begin with. */
-const MAX_FONT_SCALE = 1.2;
+/** The readout stays one row at every text size. */
+const MAX_FONT_SCALE = 1.15;
+/** A narrower window has no room for "14.2 km", "NW 308°" and "±120 m" at full size. */
+const FULL_SIZE_MIN_WIDTH_DP = 370;
 
 export function PositionReadout(): ReactElement {
   const { km, headline, detail, heading, accuracy, isLowAccuracy } = useTracker(getReadoutState);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / Math.min(fontScale, MAX_FONT_SCALE) < FULL_SIZE_MIN_WIDTH_DP;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       {km ? (
         <View accessible aria-label={`${km} km from the start`} style={styles.km}>
-          <Text variant="readout" tone="inverse" isTabular maxFontSizeMultiplier={1}>
+          <Text
+            variant="readout"
+            tone="inverse"
+            isTabular
+            allowFontScaling={false}
+            style={isNarrow && styles.narrowKm}
+          >
             {km}
           </Text>
-          <Text variant="heading" tone="panelSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="heading" tone="panelSecondary" allowFontScaling={false}>
             km
           </Text>
         </View>
       ) : (
         <View accessible style={styles.explanation}>
-          <Text variant="title" tone="inverse" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text variant={isNarrow ? 'subtitle' : 'title'} tone="inverse" allowFontScaling={false}>
             {headline}
           </Text>
           <Text variant="label" tone="panelSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -33,19 +43,22 @@ export function PositionReadout(): ReactElement {
           </Text>
         </View>
       )}
-      <Measurement label="Heading" value={heading} />
+      <View style={isNarrow ? styles.narrowHeading : styles.heading}>
+        <Measurement label="Heading" value={heading} isNarrow={isNarrow} />
+      </View>
       <Measurement
         label={isLowAccuracy ? 'Weak GPS' : 'GPS'}
         value={accuracy}
+        isNarrow={isNarrow}
         isWarning={isLowAccuracy}
       />
     </View>
   );
 }
 
-type MeasurementProps = { label: string; value: string; isWarning?: boolean };
+type MeasurementProps = { label: string; value: string; isNarrow: boolean; isWarning?: boolean };
 
-function Measurement({ label, value, isWarning }: MeasurementProps): ReactElement {
+function Measurement({ label, value, isNarrow, isWarning }: MeasurementProps): ReactElement {
   const isKnown = value !== UNKNOWN_VALUE;
 
   return (
@@ -58,8 +71,9 @@ function Measurement({ label, value, isWarning }: MeasurementProps): ReactElemen
         {label}
       </Text>
       <Text
-        variant="heading"
+        variant={isNarrow ? 'body' : 'heading'}
         tone={isKnown ? 'inverse' : 'panelSecondary'}
+        isBold
         isTabular
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={isWarning && styles.warning}
@@ -77,8 +91,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: typography.readout.lineHeight,
   },
+  narrowRow: { gap: spacing.sm, minHeight: 50 },
   km: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  explanation: { flex: 1, paddingBottom: 6 },
-  measurement: { minWidth: 50, paddingBottom: spacing.xs, gap: 2 },
+  narrowKm: { fontSize: 42, lineHeight: 48 },
+  explanation: { flex: 1, paddingBottom: spacing.xs },
+  // The width of the longest heading, so that the column stands still through a bend.
+  heading: { minWidth: 80 },
+  narrowHeading: { minWidth: 72 },
+  measurement: { minWidth: 46, paddingBottom: spacing.xs, gap: 2 },
   warning: { color: colors.onPanel.warning },
 });

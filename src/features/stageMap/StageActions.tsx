@@ -20,9 +20,13 @@ export function StageActions({ stageId, unresolvedCount, onReport }: Props): Rea
         unresolvedCount={unresolvedCount}
         onPress={() => navigation.navigate('StageIncidents', { stageId })}
       />
-      <HintTarget name="report">
+      <View style={styles.report}>
+        {/* The hints draw their own Report button, which hides this target's square spotlight. */}
+        <View style={styles.hintTarget}>
+          <HintTarget name="report" />
+        </View>
         <ReportButton onPress={onReport} />
-      </HintTarget>
+      </View>
       <SideAction
         icon="flag-outline"
         label="Clearance"
@@ -75,6 +79,8 @@ const styles = StyleSheet.create({
     maxWidth: 362,
     pointerEvents: 'box-none',
   },
+  report: { alignItems: 'center', justifyContent: 'center' },
+  hintTarget: { position: 'absolute' },
   // Both side actions have one width, which keeps Report centred.
   action: { width: 84, alignItems: 'center', gap: spacing.xs },
   circle: {

@@ -23,9 +23,9 @@ const EMPTY_STATES = {
   },
 } as const;
 
-type Props = { incidents: Incident[]; isConnected: boolean };
+type Props = { header: ReactElement; incidents: Incident[]; isConnected: boolean };
 
-export function StageIncidentList({ incidents, isConnected }: Props): ReactElement {
+export function StageIncidentList({ header, incidents, isConnected }: Props): ReactElement {
   const navigation = useNavigation();
   const { role } = useOpenEvent();
   const nowMs = useServerNow();
@@ -41,6 +41,7 @@ export function StageIncidentList({ incidents, isConnected }: Props): ReactEleme
       renderItem={({ item }) => (
         <IncidentRow incident={item} viewerRole={role} nowMs={nowMs} onPress={openIncident} />
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState {...EMPTY_STATES[isConnected ? 'current' : 'unconfirmed']} />}
       contentContainerStyle={styles.rows}
     />

@@ -9,12 +9,15 @@ import { useStartReport } from '../../hooks/reports/useStartReport';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import type { Stage } from '../../services/api/types';
 import { HazardBanner } from '../alerts/HazardBanner';
+import { DeliveryBanners } from '../report/DeliveryBanners';
 import { StageIncidentList } from './StageIncidentList';
 
 type Props = { stage: Stage; onBack: () => void };
 
 export function StageIncidentsView({ stage, onBack }: Props): ReactElement {
   const incidentsQuery = useStageIncidents(stage.id);
+  const hasIncidentList = incidentsQuery.data !== undefined;
+  const deliveryBanners = <DeliveryBanners stageId={stage.id} />;
   const connectionStatus = useConnectionStatus();
   // HQ and SC are far from the scene, so their report starts with a typed km.
   const isRadioCall = isControlRole(useOpenEvent().role);
@@ -22,7 +25,7 @@ export function StageIncidentsView({ stage, onBack }: Props): ReactElement {
 
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={!hasIncidentList}
       header={
         <PageHeader
           title="Incidents"
@@ -41,13 +44,18 @@ export function StageIncidentsView({ stage, onBack }: Props): ReactElement {
       }
     >
       <HazardBanner />
+      {!hasIncidentList && deliveryBanners}
       <QueryView
         query={incidentsQuery}
         errorTitle="Can’t load the incidents"
         isOffline={connectionStatus === 'noSignal' || connectionStatus === 'unreachable'}
       >
         {(incidents) => (
-          <StageIncidentList incidents={incidents} isConnected={connectionStatus === 'connected'} />
+          <StageIncidentList
+            header={deliveryBanners}
+            incidents={incidents}
+            isConnected={connectionStatus === 'connected'}
+          />
         )}
       </QueryView>
     </Screen>

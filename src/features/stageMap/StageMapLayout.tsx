@@ -9,6 +9,7 @@ import { REPORT_BUTTON_MARGIN_DP } from './ReportButton';
 
 /** Under many banners the camera keeps this much height, and the banners overlap it. */
 const MIN_MAP_HEIGHT_DP = 160;
+const BANNER_GAP_DP = 10;
 
 type Props = {
   renderMap: (edgeInsets: MapEdgeInsets) => ReactNode;
@@ -33,7 +34,8 @@ export function StageMapLayout(props: Props): ReactElement {
   const actionsTop = actionsBottom + touchTarget.report;
 
   const contentBottom = content ? content.y + content.height : 0;
-  const mapTop = Math.max(contentBottom - Math.max(uncoveredHeight, MIN_MAP_HEIGHT_DP), 0);
+  const mapHeight = card ? (content?.height ?? 0) : Math.max(uncoveredHeight, MIN_MAP_HEIGHT_DP);
+  const mapTop = Math.max(contentBottom - mapHeight, 0);
   const edgeInsets = useMemo(
     () => ({ top: mapTop, right, bottom: actionsTop, left }),
     [mapTop, right, actionsTop, left],
@@ -81,10 +83,10 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
   },
-  hazard: { marginTop: 10 },
+  hazard: { marginTop: BANNER_GAP_DP },
   scroller: { flexGrow: 0 },
   fill: { flexGrow: 1 },
-  banners: { flexGrow: 1, paddingVertical: 10, gap: spacing.sm },
+  banners: { flexGrow: 1, paddingVertical: BANNER_GAP_DP, gap: BANNER_GAP_DP },
   card: { flexGrow: 1, justifyContent: 'center', marginHorizontal: spacing.xs },
   uncovered: {
     flex: 1,

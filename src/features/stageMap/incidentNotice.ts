@@ -29,7 +29,7 @@ export function getIncidentNotice({ connectionStatus, ageMs }: NoticeInput): Not
   if (!isOffline && !isOld) return null;
   return {
     tone: 'warning',
-    title: 'New hazards may be missing',
+    title: 'Hazards may be missing',
     message: `Last updated ${formatTimeAgo(ageMs)}`,
   };
 }
