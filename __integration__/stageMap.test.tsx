@@ -37,6 +37,15 @@ test('the hazard banner counts down and leaves once the hazard is passed', async
   expect(screen.queryByText(/^Debris in/)).toBeNull();
 });
 
+test('the hazard banner stays without a distance once GPS is lost', async () => {
+  const { driveThrough } = await renderStageMap({ incidents: [buildHazard('debris', 5000)] });
+  await driveThrough(4600, 4750);
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('Debris ahead')).toBeVisible();
+});
+
 test('a nearer hazard does not hide a Critical one', async () => {
   const incidents = [
     buildHazard('near', 4850),

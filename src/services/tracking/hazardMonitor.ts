@@ -9,6 +9,7 @@ import {
 } from '../../helpers/proximity';
 import type { CoreServices } from '../coreServices';
 import { createAlertHistory } from './alertHistory';
+import { LAST_FIX_MAX_AGE_MS } from './fixLimits';
 import type { LocationTracker } from './types';
 
 export type HazardMonitor = {
@@ -47,7 +48,8 @@ export function createHazardMonitor(
     if (hazardsAhead.length > 0 || previousHazardsAhead.length > 0) {
       store.setState({ hazardsAhead });
     }
-    if (movement?.isMoving) hazardsAhead.forEach(raiseAlertOnce);
+    const hasRecentFix = position && Date.now() - position.fix.timestampMs <= LAST_FIX_MAX_AGE_MS;
+    if (hasRecentFix && movement?.isMoving) hazardsAhead.forEach(raiseAlertOnce);
   }
 
   function raiseAlertOnce(hazard: HazardAhead): void {
