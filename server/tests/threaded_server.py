@@ -3,7 +3,6 @@
 import json
 import socket
 import threading
-import time
 from contextlib import contextmanager
 
 import pytest
@@ -12,15 +11,7 @@ from websockets.exceptions import ConnectionClosed
 
 from stagewatch.asgi import create_asgi_app
 from stagewatch.server import build_uvicorn_options
-
-TIMEOUT_S = 10
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_S
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate is false after {TIMEOUT_S} s"
-        time.sleep(0.01)
+from tests.waiting import TIMEOUT_S, wait_until
 
 
 @contextmanager

@@ -11,7 +11,8 @@ from stagewatch.api.middleware import MAX_CONCURRENT_READS
 from stagewatch.events import routes as event_routes
 from tests.concurrency import run_concurrently
 from tests.factories import build_report
-from tests.threaded_server import TIMEOUT_S, serve_in_thread
+from tests.threaded_server import serve_in_thread
+from tests.waiting import TIMEOUT_S
 
 
 @pytest.fixture(scope="module")

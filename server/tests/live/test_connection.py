@@ -2,11 +2,8 @@ import pytest
 
 from stagewatch.live import publisher
 from tests.factories import post_report
-from tests.threaded_server import (
-    receive_close_code,
-    receive_message,
-    wait_until,
-)
+from tests.threaded_server import receive_close_code, receive_message
+from tests.waiting import wait_until
 
 
 def test_hq_receives_the_whole_incident(subscribe, hq, crew, stage):
