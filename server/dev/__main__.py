@@ -1,6 +1,7 @@
 """The development server: `python -m dev`."""
 
 import argparse
+import logging
 import signal
 import sys
 from contextlib import ExitStack, suppress
@@ -19,7 +20,7 @@ from dev.database import (
     upgrade_database,
 )
 from dev.endpoints import create_blueprint
-from dev.mailer import ConsoleMailer
+from dev.mailer import ConsoleMailer, MemoryMailer
 from dev.seed import seed_empty_database
 from stagewatch.app import create_app
 from stagewatch.asgi import create_asgi_app
@@ -43,6 +44,7 @@ def parse_arguments() -> argparse.Namespace:
         action="store_true",
         help="use a new database and photo directory, and delete both on exit",
     )
+    parser.add_argument("--quiet", action="store_true", help="print warnings and errors only")
     return parser.parse_args()
 
 
@@ -67,6 +69,8 @@ def prepare_storage(settings: Settings, cleanup: ExitStack, *, is_temporary: boo
 
 def main() -> None:
     arguments = parse_arguments()
+    if arguments.quiet:
+        logging.disable(logging.INFO)
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, raise_interrupt)
 
@@ -80,7 +84,7 @@ def main() -> None:
         if not arguments.no_seed:
             seed_empty_database(settings)
 
-        mailer = ConsoleMailer()
+        mailer = MemoryMailer() if arguments.quiet else ConsoleMailer()
         app = create_app(settings, mailer)
         app.register_blueprint(create_blueprint(mailer))
         run_server(add_browser_support(create_asgi_app(app)), settings)
