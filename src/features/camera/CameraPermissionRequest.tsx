@@ -16,7 +16,7 @@ export function CameraPermissionRequest({ onClose }: Props): ReactElement {
     return (
       <Screen
         header={<PageHeader title="Photo" onBack={onClose} />}
-        footer={<Button label="Continue without" size="gloved" onPress={onClose} />}
+        footer={<Button label="Back to the report" size="gloved" onPress={onClose} />}
       >
         <EmptyState
           icon="camera-outline"

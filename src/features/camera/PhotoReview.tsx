@@ -49,8 +49,8 @@ export function PhotoReview({ temporaryUri, target, onRetake, onClose }: Props):
     >
       <Image
         source={{ uri: temporaryUri }}
-        alt="Your photo"
-        contentFit="contain"
+        accessibilityLabel="Your photo"
+        cachePolicy="none"
         style={StyleSheet.absoluteFill}
       />
       <ConfirmationSheet

@@ -16,6 +16,7 @@ import { KmPrompt } from './KmPrompt';
 import { SEVERITY_CHOICES, TYPE_CHOICES } from './reportChoices';
 
 const DETAIL_MIN_WIDTH_DP = 100;
+const NOTE_COUNTER_MIN_LENGTH = 200;
 
 type Props = { draft: ReportDraft; control: Control<DraftFields>; alertRadiusM: number };
 
@@ -28,7 +29,8 @@ export function DraftFormFields({ draft, control, alertRadiusM }: Props): ReactE
   const isKmFieldWide = isSubmitted && !isSubmitSuccessful;
   // Decided once: a fix that arrives later must not move the tiles under the user's finger.
   const [hasKmPrompt] = useState(!hasMeasuredKm(draft));
-  const detailStyle = { flex: 1, minWidth: DETAIL_MIN_WIDTH_DP * useWindowDimensions().fontScale };
+  const detailWidth = DETAIL_MIN_WIDTH_DP * useWindowDimensions().fontScale;
+  const detailStyle = { flexGrow: 1, flexBasis: detailWidth };
 
   return (
     <>
@@ -84,7 +86,7 @@ export function DraftFormFields({ draft, control, alertRadiusM }: Props): ReactE
           multiline
           submitBehavior="blurAndSubmit"
           maxLength={inputLimits.IncidentCreate.note.maxLength}
-          hasCounter={draft.fields.note !== ''}
+          hasCounter={draft.fields.note.length >= NOTE_COUNTER_MIN_LENGTH}
           style={styles.fullRow}
         />
       </View>

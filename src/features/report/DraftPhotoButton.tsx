@@ -49,7 +49,7 @@ export function DraftPhotoButton({ draft, style }: Props): ReactElement | null {
         onPress={() => setIsSheetVisible(true)}
         style={[styles.button, styles.attached, style]}
       >
-        <Image source={source} style={StyleSheet.absoluteFill} />
+        <Image source={source} cachePolicy="none" style={StyleSheet.absoluteFill} />
         <Text variant="caption" tone="inverse" isBold isCentered style={styles.caption}>
           Photo added
         </Text>
@@ -65,7 +65,12 @@ export function DraftPhotoButton({ draft, style }: Props): ReactElement | null {
           </ButtonRow>
         }
       >
-        <Image source={source} alt="Your photo" contentFit="contain" style={styles.preview} />
+        <Image
+          source={source}
+          cachePolicy="none"
+          accessibilityLabel="Your photo"
+          style={styles.preview}
+        />
       </Sheet>
     </>
   );

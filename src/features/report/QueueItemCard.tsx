@@ -59,7 +59,11 @@ function QueueItemIcon({ item }: Pick<Props, 'item'>): ReactElement {
   const { photoStorage } = useServices().device;
   if (item.kind === 'photo' && item.photoFileName) {
     return (
-      <Image source={{ uri: photoStorage.getPhotoUri(item.photoFileName) }} style={styles.photo} />
+      <Image
+        source={{ uri: photoStorage.getPhotoUri(item.photoFileName) }}
+        cachePolicy="none"
+        style={styles.photo}
+      />
     );
   }
   if (!item.severity) return <IconTile icon="help" tone="neutral" />;

@@ -21,9 +21,11 @@ function getPositionSource(payload: ReportPayload): string | null {
 export function getDraftHeading(draft: ReportDraft): { title: string; subtitle: string } {
   const payload = buildPayload(draft);
   const time = formatClockTime(draft.createdAt, draft.timezone);
+  // No-break spaces keep the source in one piece when the subtitle wraps.
+  const source = getPositionSource(payload)?.replace(/ /g, '\u00A0');
   return {
     title: getTitle(payload),
-    subtitle: joinDetails(draft.stageLabel, time, getPositionSource(payload)),
+    subtitle: joinDetails(draft.stageLabel, time, source),
   };
 }
 

@@ -14,8 +14,8 @@ const EMPTY_VIEWS = { loading: 'loading', failed: 'error', loaded: 'empty' } as 
 
 const RETRY_NOTICE: Notice = {
   tone: 'warning',
-  icon: 'cloud-offline',
-  title: 'Waiting for a connection',
+  icon: 'cloud-upload',
+  title: 'Not at HQ yet',
   message: 'Stagewatch keeps trying while it is open.',
 };
 
