@@ -17,7 +17,8 @@ async function openIncident(role, overrides, { beforeOpen, ...options } = {}) {
   const incident = buildIncident({ seenAt: RECORD_TIME, ...overrides });
   const startScreen = role === 'HQ' || role === 'SC' ? 'event' : 'stageMap';
   const app = await renderApp({ role, startScreen, incidents: [incident], ...options });
-  const setActionRoute = (route, changes) => app.device.server.setRoute(route, () => ({ ...incident, ...changes, version: 2 }));
+  const setActionRoute = (route, changes) =>
+    app.device.server.setRoute(route, () => ({ ...incident, ...changes, version: 2 }));
   setActionRoute(MARK_SEEN_ROUTE, { seenAt: RECORD_TIME });
   await act(async () => beforeOpen?.(app.device));
   await pressButton(/, km 3\.4, \w+$/);
@@ -36,9 +37,14 @@ test.each([
 });
 
 test('marking an incident seen is retried after a failure', async () => {
-  const { device } = await openIncident('HQ', { seenAt: null }, {
-    beforeOpen: ({ server }) => server.setRoute(MARK_SEEN_ROUTE, () => buildErrorResponse(500, 'internal_error')),
-  });
+  const { device } = await openIncident(
+    'HQ',
+    { seenAt: null },
+    {
+      beforeOpen: ({ server }) =>
+        server.setRoute(MARK_SEEN_ROUTE, () => buildErrorResponse(500, 'internal_error')),
+    },
+  );
 
   await advanceTime(5000);
 
@@ -81,7 +87,11 @@ test('the safety controller has no actions', async () => {
 });
 
 test('without signal the detail comes from the cached list and gives its age', async () => {
-  await openIncident('CC', { note: 'Oil on the exit' }, { beforeOpen: (device) => device.setSignal(false) });
+  await openIncident(
+    'CC',
+    { note: 'Oil on the exit' },
+    { beforeOpen: (device) => device.setSignal(false) },
+  );
 
   expect(screen.getByText('Oil on the exit')).toBeOnTheScreen();
   expect(screen.getByText(/^Offline\. Last updated/)).toBeOnTheScreen();
@@ -102,6 +112,9 @@ test('the photo is requested with the session token', async () => {
   await openIncident('HQ', { photoKey: 'photo.jpg' });
 
   expect(screen.getByLabelText('Incident photo').props.source).toMatchObject([
-    { uri: 'https://api.test/incidents/incident-1/photo', headers: { Authorization: 'Bearer session-token' } },
+    {
+      uri: 'https://api.test/incidents/incident-1/photo',
+      headers: { Authorization: 'Bearer session-token' },
+    },
   ]);
 });

@@ -27,7 +27,10 @@ afterEach(() => jest.restoreAllMocks());
 test('only a report that arrives while the board is open flashes', async () => {
   const { emitMessage } = await renderApp({ role: 'HQ', incidents: buildIncidents(2) });
 
-  await emitMessage({ type: 'incident.created', data: buildIncident({ id: 'new', type: 'debris' }) });
+  await emitMessage({
+    type: 'incident.created',
+    data: buildIncident({ id: 'new', type: 'debris' }),
+  });
 
   const row = screen.getByLabelText(/^Debris.*reported by/);
   expect(screen.getAllByTestId('row-flash')).toEqual([within(row).getByTestId('row-flash')]);
@@ -37,7 +40,10 @@ test('a new Critical incident appears although the filters exclude it', async ()
   const { emitMessage } = await renderApp({ role: 'HQ', incidents: buildIncidents(1) });
   await chooseFilter('Severity', 'Minor');
 
-  await emitMessage({ type: 'incident.created', data: buildIncident({ id: 'new', type: 'crash', severity: 3 }) });
+  await emitMessage({
+    type: 'incident.created',
+    data: buildIncident({ id: 'new', type: 'crash', severity: 3 }),
+  });
 
   expect(getRowTitles()).toEqual(['Crash']);
 });
@@ -58,7 +64,10 @@ test('a message renders only the row that it changes', async () => {
   await advanceTime(1000);
   const rowRender = jest.spyOn(incidentRowState, 'getIncidentRowState');
 
-  await emitMessage({ type: 'incident.updated', data: { ...incidents[3], seenAt: RECORD_TIME, version: 2 } });
+  await emitMessage({
+    type: 'incident.updated',
+    data: { ...incidents[3], seenAt: RECORD_TIME, version: 2 },
+  });
 
   expect(rowRender.mock.calls.map(([incident]) => incident.id)).toEqual(['incident-3']);
 });
@@ -82,7 +91,8 @@ test('a long list mounts only its first rows', async () => {
 test('a board that failed to load shows an error and no count', async () => {
   await renderApp({
     role: 'HQ',
-    beforeLaunch: ({ server }) => server.setRoute(INCIDENTS_ROUTE, () => buildErrorResponse(500, 'internal_error')),
+    beforeLaunch: ({ server }) =>
+      server.setRoute(INCIDENTS_ROUTE, () => buildErrorResponse(500, 'internal_error')),
   });
 
   expect(await screen.findByText('Can’t load the incidents')).toBeOnTheScreen();
@@ -92,7 +102,8 @@ test('a board that failed to load shows an error and no count', async () => {
 test('Retry loads a board that failed', async () => {
   const { device } = await renderApp({
     role: 'HQ',
-    beforeLaunch: ({ server }) => server.setRoute(INCIDENTS_ROUTE, () => buildErrorResponse(500, 'internal_error')),
+    beforeLaunch: ({ server }) =>
+      server.setRoute(INCIDENTS_ROUTE, () => buildErrorResponse(500, 'internal_error')),
   });
   device.server.setRoute(INCIDENTS_ROUTE, () => buildIncidents(1));
 

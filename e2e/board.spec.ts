@@ -34,7 +34,10 @@ test('the list sorts by unresolved, then severity, then newest', async ({ rally,
   await expect(getRows(page)).toContainText(['Medical', 'Spectators', 'Debris', 'Other', 'Crash']);
 });
 
-test('filters narrow the list but let a new Critical incident through', async ({ rally, openPhone }) => {
+test('filters narrow the list but let a new Critical incident through', async ({
+  rally,
+  openPhone,
+}) => {
   const secondStage = await rally.addStage();
   await rally.fileIncident({ type: 'debris' });
   await rally.fileIncident({ stage: secondStage, type: 'spectator' });
@@ -54,7 +57,10 @@ test('filters narrow the list but let a new Critical incident through', async ({
   await expect(getButton(page, 'Crash, Critical, km 5.0, Open')).toBeInViewport();
 });
 
-test('an incident is assigned, acknowledged, resolved and reopened across phones', async ({ rally, openPhone }) => {
+test('an incident is assigned, acknowledged, resolved and reopened across phones', async ({
+  rally,
+  openPhone,
+}) => {
   await rally.fileIncident({ type: 'blockage' });
   const { page: hq } = await openPhone({ rally, role: 'HQ' });
   const { page: recovery } = await openPhone({ rally, role: 'REC' });
@@ -73,11 +79,19 @@ test('an incident is assigned, acknowledged, resolved and reopened across phones
 
   await getButton(hq, 'Reopen').click();
   await expect(recovery.getByRole('listitem')).toContainText([
-    'Reported', 'Seen by HQ', 'Assigned to Recovery', 'Acknowledged by Recovery', 'Resolved by HQ', 'Reopened by HQ',
+    'Reported',
+    'Seen by HQ',
+    'Assigned to Recovery',
+    'Acknowledged by Recovery',
+    'Resolved by HQ',
+    'Reopened by HQ',
   ]);
 });
 
-test('the reporter’s pin turns grey within 3 s of HQ resolving it', async ({ rally, openPhone }) => {
+test('the reporter’s pin turns grey within 3 s of HQ resolving it', async ({
+  rally,
+  openPhone,
+}) => {
   await rally.fileIncident({ role: 'CC', type: 'debris' });
   const { page: crew } = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 4.7 });
   const { page: hq } = await openPhone({ rally, role: 'HQ' });
@@ -90,13 +104,26 @@ test('the reporter’s pin turns grey within 3 s of HQ resolving it', async ({ r
   await expect(greyShape).toBeVisible({ timeout: 3000 });
 });
 
+test('a new Critical incident scrolls into view', async ({ rally, openPhone }) => {
+  await Promise.all(Array.from({ length: 12 }, () => rally.fileIncident()));
+  const { page } = await openPhone({ rally, role: 'HQ', size: 'small' });
+  await getRows(page).nth(9).scrollIntoViewIfNeeded();
+
+  await rally.fileIncident({ type: 'crash', severity: 3 });
+
+  await expect(getRows(page).filter({ hasText: 'Crash' })).toBeInViewport({ ratio: 0.9 });
+});
+
 test('each of two overlapping pins can be opened', async ({ rally, openPhone }) => {
   await rally.fileIncident({ type: 'crash', severity: 3 });
   await rally.fileIncident({ type: 'debris', note: 'Bumper on the racing line' });
   const { page } = await openPhone({ rally, role: 'HQ' });
 
   await getButton(page, /^Crash, Critical.*and 1 other$/).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Debris/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Debris/ })
+    .click();
 
   await expect(page.getByText('Bumper on the racing line')).toBeVisible();
 });

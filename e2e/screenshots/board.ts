@@ -30,7 +30,9 @@ test('a rally day', async ({ demoRally, openPhone }) => {
 });
 
 test('new reports, overlapping pins and long text', async ({ openPhone }) => {
-  const rally = await Rally.create({ name: 'Rallye International des Hautes Fagnes et de l’Amblève' });
+  const rally = await Rally.create({
+    name: 'Rallye International des Hautes Fagnes et de l’Amblève',
+  });
   await rally.addStage();
   const secondStage = await rally.addStage();
   await rally.addStage({ status: 'closed', gpx: buildGpx([{ points: buildRoute(1) }]) });
@@ -60,7 +62,8 @@ test('no incidents', async ({ rally, openPhone }) => {
 
 test('no stages', async ({ openPhone }) => {
   const phone = await openPhone({ rally: await Rally.create(), role: 'HQ' });
-  await expect(phone.page.getByText('No stages yet')).toBeVisible();
+  await phone.page.getByRole('tab', { name: 'Live board' }).click();
+  await expect(phone.page.getByText('Crews can report once you add a stage.')).toBeVisible();
   await phone.capture('no-stages');
 });
 
@@ -69,7 +72,10 @@ test('loading', async ({ rally, openPhone }) => {
     rally,
     role: 'HQ',
     beforeLaunch: (launching) =>
-      Promise.all([launching.holdRequests(INCIDENTS_ROUTE), launching.holdRequests('GET /stages/:id/route')]),
+      Promise.all([
+        launching.holdRequests(INCIDENTS_ROUTE),
+        launching.holdRequests('GET /stages/:id/route'),
+      ]),
   });
   await expect(phone.page.getByText('Live board').first()).toBeVisible();
   await phone.capture('loading');

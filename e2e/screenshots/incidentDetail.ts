@@ -43,7 +43,10 @@ test('medical', async ({ rally, openPhone }) => {
   await phone.capture('medical-acknowledged');
 });
 
-test('a late report without a position, with long text and no history', async ({ rally, openPhone }) => {
+test('a late report without a position, with long text and no history', async ({
+  rally,
+  openPhone,
+}) => {
   await rally.fileIncident({
     km: null,
     type: 'spectator',
@@ -58,7 +61,13 @@ test('a late report without a position, with long text and no history', async ({
 });
 
 test('the reporter adds a photo', async ({ rally, openPhone }) => {
-  await rally.fileIncident({ ...CRASH, role: 'CC', accuracyM: 80, isLowAccuracy: true, isOffRoute: true });
+  await rally.fileIncident({
+    ...CRASH,
+    role: 'CC',
+    accuracyM: 80,
+    isLowAccuracy: true,
+    isOffRoute: true,
+  });
   const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 6.5 });
   await pressButton(phone, /^Crash · car 27, Critical/);
   await phone.capture('reporter');

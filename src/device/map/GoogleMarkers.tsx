@@ -27,7 +27,7 @@ function getAppearanceKey(marker: MapMarker): string {
       return [marker.key, severity, variant, isPulsing, marker.pinIds.length].join();
     }
     case 'label':
-      return [marker.key, marker.tone, marker.offsetY].join();
+      return [marker.key, marker.tone, marker.offset.x, marker.offset.y].join();
     case 'distance':
       return marker.key;
   }

@@ -1,16 +1,17 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Polyline } from 'react-native-maps';
 
-import { CASING_WIDTH_DP, getRouteColor, ROUTE_WIDTH_DP } from '../../features/map/routeStyle';
+import { CASING_DP, getRouteColor } from '../../features/map/routeStyle';
 import type { MapRoute } from '../../services/device';
 import { colors } from '../../theme';
 import { toLatLng } from './latLng';
 
-type Props = Pick<MapRoute, 'routePoints' | 'isMuted'>;
+type Props = Pick<MapRoute, 'routePoints' | 'isMuted'> & { width: number };
 
 export const GoogleRouteLine = memo(function GoogleRouteLine({
   routePoints,
   isMuted,
+  width,
 }: Props): ReactElement {
   const coordinates = useMemo(() => routePoints.map(toLatLng), [routePoints]);
   const line = { coordinates, lineCap: 'round', lineJoin: 'round' } as const;
@@ -18,11 +19,16 @@ export const GoogleRouteLine = memo(function GoogleRouteLine({
   const zIndex = isMuted ? 1 : 3;
   return (
     <>
-      <Polyline {...line} strokeColor={colors.card} strokeWidth={CASING_WIDTH_DP} zIndex={zIndex} />
+      <Polyline
+        {...line}
+        strokeColor={colors.card}
+        strokeWidth={width + CASING_DP}
+        zIndex={zIndex}
+      />
       <Polyline
         {...line}
         strokeColor={getRouteColor(isMuted)}
-        strokeWidth={ROUTE_WIDTH_DP}
+        strokeWidth={width}
         zIndex={zIndex + 1}
       />
     </>

@@ -4,6 +4,7 @@ import MapView, { PROVIDER_GOOGLE, type Camera, type MapStyleElement } from 'rea
 
 import { usePrefersReducedMotion } from '../../components/ui';
 import { toCoordinate, toWorldPoint, type Size } from '../../features/map/mercator';
+import { getRouteWidth } from '../../features/map/routeStyle';
 import { NO_INSETS, useCameraViewport } from '../../features/map/useCameraViewport';
 import type { Viewport } from '../../features/map/viewport';
 import type { RouteMapProps } from '../../services/device';
@@ -64,6 +65,7 @@ export function GoogleRouteMap(props: Props): ReactElement {
     );
   }
 
+  const viewport = isFree && userViewport ? userViewport : cameraViewport;
   const isInteractive = onUserMove !== undefined;
   return (
     <MapView
@@ -91,9 +93,14 @@ export function GoogleRouteMap(props: Props): ReactElement {
       onRegionChangeComplete={readUserViewport}
     >
       {routes.map((route) => (
-        <GoogleRouteLine key={route.id} routePoints={route.routePoints} isMuted={route.isMuted} />
+        <GoogleRouteLine
+          key={route.id}
+          routePoints={route.routePoints}
+          isMuted={route.isMuted}
+          width={getRouteWidth(viewport.zoom)}
+        />
       ))}
-      <GoogleMarkers {...props} viewport={isFree && userViewport ? userViewport : cameraViewport} />
+      <GoogleMarkers {...props} viewport={viewport} />
     </MapView>
   );
 }

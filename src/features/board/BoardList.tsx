@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 
 import { Button, OfflineNotice, Text } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
-import { isUnseen, isUnseenCritical } from '../../helpers/incidents';
+import { isUnseen } from '../../helpers/incidents';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { Incident } from '../../services/api/types';
 import { spacing } from '../../theme';
+import { ClearanceCards } from '../clearance/ClearanceCards';
 import { IncidentRow } from '../incidents/IncidentRow';
 import { DeliveryBanners } from '../report/DeliveryBanners';
 import { BoardFilterBar } from './BoardFilterBar';
 import { NO_FILTERS } from './boardFilters';
 import { BoardPlaceholder } from './BoardPlaceholder';
 import type { Board } from './useBoard';
+import { useCriticalScroll } from './useCriticalScroll';
 
 type Props = { board: Board };
 
@@ -33,18 +35,9 @@ export function BoardList({ board }: Props): ReactElement {
   const { role } = useOpenEvent();
   const isOffline = useIsOffline();
   const nowMs = useServerNow();
-  const listRef = useRef<FlatList<Incident>>(null);
+  const { listRef, handleListLayout, handleHeaderLayout } = useCriticalScroll(visibleIncidents);
   const initialIds = useInitialIds(incidentsQuery.data);
   const stagesById = useMemo(() => new Map(stages?.map((stage) => [stage.id, stage])), [stages]);
-
-  // Critical incidents sort first, so a new one is out of sight in a list that is scrolled down.
-  const unseenCriticalIds = visibleIncidents
-    .filter(isUnseenCritical)
-    .map(({ id }) => id)
-    .join();
-  useEffect(() => {
-    if (unseenCriticalIds) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [unseenCriticalIds]);
 
   const openIncident = useCallback(
     (incidentId: string) => navigation.navigate('IncidentDetail', { incidentId }),
@@ -71,9 +64,9 @@ export function BoardList({ board }: Props): ReactElement {
       renderItem={renderRow}
       windowSize={5}
       contentContainerStyle={styles.content}
-      ListHeaderComponentStyle={styles.header}
+      onLayout={handleListLayout}
       ListHeaderComponent={
-        <>
+        <View style={styles.header} onLayout={handleHeaderLayout}>
           {isOffline && incidentsQuery.data && (
             <OfflineNotice
               updatedAtMs={incidentsQuery.dataUpdatedAt}
@@ -81,10 +74,11 @@ export function BoardList({ board }: Props): ReactElement {
             />
           )}
           <DeliveryBanners />
+          <ClearanceCards />
           {visibleIncidents.length + hiddenCount > 0 && (
             <BoardFilterBar stages={stages ?? []} filters={filters} onChange={setFilters} />
           )}
-        </>
+        </View>
       }
       ListEmptyComponent={<BoardPlaceholder board={board} />}
       ListFooterComponent={
@@ -98,7 +92,7 @@ export function BoardList({ board }: Props): ReactElement {
             />
           )}
           <Text variant="caption" tone="secondary" isCentered style={styles.note}>
-            Alerts need Stagewatch on screen, so the board keeps it awake.
+            Alerts need the app on screen.
           </Text>
         </>
       }

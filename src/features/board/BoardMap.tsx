@@ -20,6 +20,9 @@ import { useBoardRoutes } from './useBoardRoutes';
 
 type Props = { board: Board; edgeInsets: MapEdgeInsets };
 
+/** Keeps the fitted routes, and so their pins, out from under the Report button. */
+const CONTROLS_WIDTH_DP = 88;
+
 export function BoardMap({ board, edgeInsets }: Props): ReactElement {
   const { stages = [], filters, visibleIncidents } = board;
   const { MapView } = useServices().device;
@@ -52,7 +55,7 @@ export function BoardMap({ board, edgeInsets }: Props): ReactElement {
         routeMarkers="label"
         pins={pins}
         camera={{ mode: freeCamera ? 'free' : 'fitRoutes' }}
-        edgeInsets={edgeInsets}
+        edgeInsets={{ ...edgeInsets, right: edgeInsets.right + CONTROLS_WIDTH_DP }}
         onUserMove={() => setFreeCamera({ stageId: filters.stageId })}
         onPinPress={pinChoice.handlePinPress}
         onRoutePress={handleRoutePress}

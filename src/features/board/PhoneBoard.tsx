@@ -10,7 +10,7 @@ import type { Board } from './useBoard';
 
 type Props = { board: Board };
 
-const COLLAPSED_HEIGHT = '56%';
+const COLLAPSED_HEIGHT = '59%';
 const HANDLE_AREA_DP = 20;
 /** The handle's touch target extends above the list, over the map. */
 const HANDLE_OVERHANG_DP = touchTarget.standard - HANDLE_AREA_DP;
@@ -28,10 +28,12 @@ export function PhoneBoard({ board }: Props): ReactElement {
         <View aria-hidden={isExpanded} style={styles.map}>
           <BoardMap board={board} edgeInsets={MAP_INSETS} />
         </View>
-        <View style={[styles.panel, { height: isExpanded ? '100%' : COLLAPSED_HEIGHT }]}>
-          <BoardList board={board} />
+        <View style={[styles.drawer, { height: isExpanded ? '100%' : COLLAPSED_HEIGHT }]}>
+          <View style={styles.panel}>
+            <BoardList board={board} />
+          </View>
+          <ListHandle isExpanded={isExpanded} onChange={setIsExpanded} />
         </View>
-        <ListHandle isExpanded={isExpanded} onChange={setIsExpanded} />
       </View>
     </View>
   );
@@ -55,10 +57,7 @@ function ListHandle({ isExpanded, onChange }: HandleProps): ReactElement {
   }, [isReducedMotion, onChange]);
 
   return (
-    <View
-      {...panHandlers}
-      style={[styles.handle, { bottom: isExpanded ? '100%' : COLLAPSED_HEIGHT }]}
-    >
+    <View {...panHandlers} style={styles.handle}>
       <Touchable
         aria-label={isExpanded ? 'Show the map' : 'Expand the list'}
         onPress={() => setExpanded(!isExpanded)}
@@ -80,25 +79,24 @@ const styles = StyleSheet.create({
     right: 0,
     left: 0,
     bottom: COLLAPSED_HEIGHT,
-    marginBottom: -radius.sheet,
+    marginBottom: -(HANDLE_OVERHANG_DP + radius.sheet),
   },
+  drawer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   panel: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
+    flex: 1,
+    marginTop: HANDLE_OVERHANG_DP,
     paddingTop: HANDLE_AREA_DP,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,
     boxShadow: shadows.floating,
   },
-  handle: { position: 'absolute', alignSelf: 'center', marginBottom: -HANDLE_AREA_DP },
+  handle: { position: 'absolute', top: 0, alignSelf: 'center' },
   handleTarget: {
-    width: 120,
+    width: 80,
     height: touchTarget.standard,
     alignItems: 'center',
     paddingTop: HANDLE_OVERHANG_DP + spacing.sm,
   },
-  handleBar: { width: 40, height: 5, borderRadius: radius.pill, backgroundColor: colors.inactive },
+  handleBar: { width: 40, height: 5, borderRadius: radius.pill, backgroundColor: colors.resolved },
 });

@@ -19,6 +19,9 @@ type Props = {
   onPress: (incidentId: string) => void;
 };
 
+/** With less room than this beside the chip, the chip moves below the title. */
+const MIN_TITLE_WIDTH_DP = 100;
+
 export const IncidentRow = memo(function IncidentRow({
   incident,
   stage,
@@ -73,9 +76,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_TITLE_WIDTH_DP,
+  },
   titleText: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { usePrefersReducedMotion } from '../../components/ui';
 type Props = { color: string };
 
 /** Three flashes in this time stay well below the three per second that can cause seizures. */
-export const FLASH_DURATION_MS = 2400;
+const FLASH_DURATION_MS = 2400;
 const PEAK_OPACITY = 0.35;
 
 /** Tints the row behind its content. With reduced motion the tint fades once. */

@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/ui';
 import { formatKmPosition, formatTimeAgo, joinDetails } from '../../helpers/format';
-import { formatStageTitle, ROLE_LABELS, SEVERITY_LABELS } from '../../helpers/labels';
+import { formatStageTitle, SEVERITY_LABELS } from '../../helpers/labels';
 import { isResponseRole } from '../../helpers/roles';
 import type { Incident, ResponseRole, Role, Stage } from '../../services/api/types';
 import type { Tone } from '../../theme';
@@ -19,15 +19,12 @@ export function formatIncidentPosition(incident: Incident, stage: Stage | undefi
 }
 
 export function listIncidentChips(incident: Incident, nowMs: number): DetailChip[] {
-  const { severity, status, assignedRole, isHazard, occurredAt } = incident;
+  const { severity, status, isHazard, occurredAt } = incident;
   const isResolved = status === 'resolved';
-  const statusChip = getStatusChip(incident);
   const chips: (DetailChip | false)[] = [
     { label: SEVERITY_LABELS[severity], tone: isResolved ? 'neutral' : SEVERITY_TONES[severity] },
     isHazard && !isResolved && { label: 'Hazard', tone: 'warning', icon: 'warning' },
-    status === 'open' && assignedRole
-      ? { ...statusChip, label: `Assigned to ${ROLE_LABELS[assignedRole]}` }
-      : statusChip,
+    getStatusChip(incident),
     { label: formatTimeAgo(nowMs - Date.parse(occurredAt)), tone: 'neutral' },
   ];
   return chips.filter((chip) => chip !== false);
@@ -46,7 +43,7 @@ export function listPositionWarnings(incident: Incident): string[] {
   if (incident.lat === null) return ['Sent without a position. Confirm it by radio.'];
   return [
     ...(incident.isLowAccuracy ? ['Low accuracy: the pin and km may be off.'] : []),
-    ...(incident.isOffRoute ? ['Off route: the km is the nearest point of the stage.'] : []),
+    ...(incident.isOffRoute ? ['Off route: over 200 m from the stage.'] : []),
   ];
 }
 

@@ -22,15 +22,14 @@ function getBoxStyle({ x, y }: Point, { width, height }: Size): ViewStyle {
   };
 }
 
+const NO_OFFSET: Point = { x: 0, y: 0 };
+
 /** The touch target covers the pin or label, not its halo or the space that it was shifted by. */
-function getTargetStyle(marker: MapMarker, point: Point): ViewStyle {
-  const isLabel = marker.kind === 'label';
+function getTargetStyle(marker: MapMarker, point: Point, offset: Point): ViewStyle {
+  const width = Math.max(marker.kind === 'label' ? marker.width : 0, touchTarget.standard);
   return getBoxStyle(
-    { x: point.x, y: point.y + (isLabel ? marker.offsetY : 0) },
-    {
-      width: Math.max(isLabel ? marker.size.width : 0, touchTarget.standard),
-      height: touchTarget.standard,
-    },
+    { x: point.x + offset.x, y: point.y + offset.y },
+    { width, height: touchTarget.standard },
   );
 }
 
@@ -44,9 +43,10 @@ export function MarkerLayer(props: Props): ReactElement {
   function renderMarker(marker: MapMarker): ReactElement {
     const point = toScreenPoint(marker.point, viewport, size);
     const onPress = getMarkerPressHandler(marker, props);
-    const targetStyle = getTargetStyle(marker, point);
+    const offset = marker.kind === 'label' ? marker.offset : NO_OFFSET;
+    const targetStyle = getTargetStyle(marker, point, offset);
     const content = (
-      <View style={[styles.content, marker.kind === 'label' && { top: -marker.offsetY }]}>
+      <View style={[styles.inert, { left: -offset.x, top: -offset.y }]}>
         <MarkerView marker={marker} isAnimated />
       </View>
     );
@@ -97,7 +97,6 @@ export function MarkerLayer(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', top: 0, left: 0, alignItems: 'center', justifyContent: 'center' },
-  content: { pointerEvents: 'none' },
   inert: { pointerEvents: 'none' },
   pressed: { opacity: 0.7 },
 });

@@ -29,7 +29,12 @@ export const MarkerView = memo(function MarkerView({ marker, isAnimated }: Props
           style={[
             styles.centered,
             styles.label,
-            { top: marker.offsetY, backgroundColor: LABEL_COLORS[marker.tone] },
+            {
+              width: marker.width,
+              left: marker.offset.x,
+              top: marker.offset.y,
+              backgroundColor: LABEL_COLORS[marker.tone],
+            },
           ]}
         >
           <Text {...MAP_TEXT} tone="inverse" numberOfLines={1}>
@@ -51,7 +56,6 @@ export const MarkerView = memo(function MarkerView({ marker, isAnimated }: Props
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   label: {
-    alignSelf: 'stretch',
     height: LABEL_HEIGHT_DP,
     borderRadius: radius.badge + 2,
     borderWidth: 1.5,

@@ -5,7 +5,7 @@ import type { MapRoute } from '../../services/device';
 import { colors } from '../../theme';
 import { getWorldBounds, type Size } from './mercator';
 import { buildRoutePath } from './routePath';
-import { CASING_WIDTH_DP, getRouteColor, ROUTE_WIDTH_DP } from './routeStyle';
+import { CASING_DP, getRouteColor, getRouteWidth } from './routeStyle';
 import { isInView, toScreenPoint, type Viewport } from './viewport';
 
 type Props = { route: MapRoute; viewport: Viewport; size: Size };
@@ -14,7 +14,8 @@ type Props = { route: MapRoute; viewport: Viewport; size: Size };
 export function RouteLine({ route, viewport, size }: Props): ReactElement | null {
   const { routePoints, isMuted } = route;
   const bounds = useMemo(() => getWorldBounds(routePoints), [routePoints]);
-  const isVisible = bounds !== null && isInView(bounds, viewport, size, CASING_WIDTH_DP);
+  const width = getRouteWidth(viewport.zoom);
+  const isVisible = bounds !== null && isInView(bounds, viewport, size, width + CASING_DP);
   const pathZoom = Math.ceil(viewport.zoom);
   const path = useMemo(
     () =>
@@ -32,8 +33,8 @@ export function RouteLine({ route, viewport, size }: Props): ReactElement | null
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      <Path d={path} stroke={colors.card} strokeWidth={CASING_WIDTH_DP / scale} />
-      <Path d={path} stroke={getRouteColor(isMuted)} strokeWidth={ROUTE_WIDTH_DP / scale} />
+      <Path d={path} stroke={colors.card} strokeWidth={(width + CASING_DP) / scale} />
+      <Path d={path} stroke={getRouteColor(isMuted)} strokeWidth={width / scale} />
     </G>
   );
 }

@@ -1,6 +1,12 @@
 import type { Coordinate } from '../../lib/position';
 import type { MapRoute } from '../../services/device';
-import { hasCollision, LABEL_HEIGHT_DP, type LabelMarker, type MapMarker } from './markers';
+import {
+  hasCollision,
+  LABEL_HEIGHT_DP,
+  PIN_SIZE_DP,
+  type LabelMarker,
+  type MapMarker,
+} from './markers';
 import { getScale, toWorldPoint } from './mercator';
 import { createSpatialIndex } from './spatialIndex';
 
@@ -8,10 +14,17 @@ type Label = Pick<LabelMarker, 'text' | 'tone' | 'routeIds'> & { coordinate: Coo
 
 const MERGE_RADIUS_DP = 24;
 const MAX_MERGED_NAME_COUNT = 3;
-const CHARACTER_WIDTH_DP = 7;
-const LABEL_PADDING_DP = 22;
-/** In order of preference: on the point, above it, below it. */
-const OFFSETS_Y_DP = [0, -35, 35, -65, 65];
+const CHARACTER_WIDTH_DP = 8;
+const NARROW_CHARACTERS = /[ ·1irt]/g;
+const LABEL_PADDING_DP = 20;
+const PIN_CLEARANCE_DP = PIN_SIZE_DP / 2 + 3;
+/** Left, right, below, above. */
+const DIRECTIONS = [
+  [-1, 0],
+  [1, 0],
+  [0, 1],
+  [0, -1],
+] as const;
 
 export function listEndpointLabels(routes: MapRoute[]): Label[] {
   return routes.flatMap(({ routePoints }): Label[] => {
@@ -38,7 +51,7 @@ export function layOutLabels(labels: Label[], obstacles: MapMarker[], zoom: numb
   const scale = getScale(zoom);
   const markers: LabelMarker[] = [];
   for (const label of mergeLabels(labels, scale)) {
-    const candidates = OFFSETS_Y_DP.map((offsetY) => toLabelMarker(label, offsetY));
+    const candidates = listCandidates(label);
     const clearOfLabels = candidates.filter((marker) => !hasCollision(marker, markers, scale));
     const clearOfAll = clearOfLabels.find((marker) => !hasCollision(marker, obstacles, scale));
     const marker = clearOfAll ?? clearOfLabels[0];
@@ -75,16 +88,35 @@ function mergeLabels(labels: Label[], scale: number): Label[] {
   }));
 }
 
-function toLabelMarker({ coordinate, ...label }: Label, offsetY: number): LabelMarker {
-  return {
+function estimateWidth(text: string): number {
+  const narrowCount = text.match(NARROW_CHARACTERS)?.length ?? 0;
+  return (text.length - narrowCount / 2) * CHARACTER_WIDTH_DP + LABEL_PADDING_DP;
+}
+
+/**
+ * Returns the label in each position that still identifies its point, in order of preference:
+ * centred on the point, touching it with an edge, and beside a pin on the point.
+ */
+function listCandidates({ coordinate, ...label }: Label): LabelMarker[] {
+  const width = estimateWidth(label.text);
+  const touching = { x: width / 2, y: LABEL_HEIGHT_DP / 2 };
+  const beyondPin = { x: touching.x + PIN_CLEARANCE_DP, y: touching.y + PIN_CLEARANCE_DP };
+  const offsets = [
+    { x: 0, y: 0 },
+    ...[touching, beyondPin].flatMap((distance) =>
+      DIRECTIONS.map(([x, y]) => ({ x: x * distance.x, y: y * distance.y })),
+    ),
+  ];
+  return offsets.map((offset) => ({
     ...label,
     kind: 'label',
     key: `label:${label.text}:${label.routeIds.join()}`,
     point: toWorldPoint(coordinate),
     size: {
-      width: label.text.length * CHARACTER_WIDTH_DP + LABEL_PADDING_DP,
-      height: LABEL_HEIGHT_DP + 2 * Math.abs(offsetY),
+      width: width + 2 * Math.abs(offset.x),
+      height: LABEL_HEIGHT_DP + 2 * Math.abs(offset.y),
     },
-    offsetY,
-  };
+    width,
+    offset,
+  }));
 }

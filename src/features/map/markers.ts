@@ -17,8 +17,10 @@ export type LabelMarker = MarkerBase & {
   tone: 'start' | 'default' | 'muted';
   /** The routes that a press selects. Empty for Start and Finish. */
   routeIds: string[];
-  /** The vertical shift that keeps the label clear of pins and other labels. */
-  offsetY: number;
+  /** The width of the label itself. `size` also covers `offset`. */
+  width: number;
+  /** The shift in dp that keeps the label clear of pins and other labels. */
+  offset: Point;
 };
 
 export type DistanceMarker = MarkerBase & { kind: 'distance'; distanceKm: number };
@@ -30,13 +32,13 @@ export const HALO_SIZE: Size = { width: 80, height: 80 };
 /** The box of any other pin, including its count badge and dashed ring. */
 export const PIN_BOX_SIZE: Size = { width: 60, height: 52 };
 export const PIN_SIZE_DP = 36;
-export const LABEL_HEIGHT_DP = 26;
+export const LABEL_HEIGHT_DP = 24;
 export const DISTANCE_MARKER_SIZE_DP = 24;
 
 /** A marker's visible area, centred on `x` and `y`, in dp from the world's origin. */
 export type Footprint = Point & Size;
 
-const MARKER_GAP_DP = 3;
+const MARKER_GAP_DP = 2;
 
 export function getFootprint(marker: MapMarker, scale: number): Footprint {
   const x = marker.point.x * scale;
@@ -45,7 +47,12 @@ export function getFootprint(marker: MapMarker, scale: number): Footprint {
     case 'pin':
       return { x, y, width: PIN_SIZE_DP, height: PIN_SIZE_DP };
     case 'label':
-      return { x, y: y + marker.offsetY, width: marker.size.width, height: LABEL_HEIGHT_DP };
+      return {
+        x: x + marker.offset.x,
+        y: y + marker.offset.y,
+        width: marker.width,
+        height: LABEL_HEIGHT_DP,
+      };
     case 'distance':
       return { x, y, ...marker.size };
   }

@@ -1,8 +1,14 @@
 import type { MapRoute } from '../../services/device';
 import { colors } from '../../theme';
 
-export const ROUTE_WIDTH_DP = 5;
-export const CASING_WIDTH_DP = 9;
+/** The white edge on both sides of the line together. */
+export const CASING_DP = 4;
+
+/** A thinner line keeps the bends of a small route apart. */
+export function getRouteWidth(zoom: number): number {
+  if (zoom < 10.5) return 3;
+  return zoom < 12 ? 4 : 5;
+}
 
 export function getRouteColor(isMuted = false): string {
   return isMuted ? colors.inactive : colors.panel;

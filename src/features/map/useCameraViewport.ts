@@ -11,7 +11,7 @@ export const NO_PINS: MapPin[] = [];
 const FOLLOW_ZOOM = 14.5;
 const FOCUS_ZOOM = 14.5;
 /** Leaves room for the label at each end of a route. */
-const FIT_PADDING_DP = 36;
+const FIT_PADDING_DP = 32;
 const WORLD_BOUNDS = { minX: 0, minY: 0, maxX: 1, maxY: 1 };
 
 /**

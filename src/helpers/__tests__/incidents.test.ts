@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildIncident } from '../../../__integration__/support/factories';
 import { isUnseenCritical, sortByUrgency } from '../incidents';

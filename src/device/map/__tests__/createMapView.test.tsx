@@ -5,7 +5,7 @@ import { buildMapRoute, buildPin, layOutView } from '../../../features/map/__tes
 import { createMapView } from '../createMapView';
 
 jest.mock('react-native-maps', () => {
-  const { Component } = require('react');
+  const { Component } = jest.requireActual('react');
   // Like the library's view, this one renders its children only after it is ready.
   class MockMapView extends Component {
     state = { isReady: false };
@@ -22,7 +22,11 @@ jest.mock('react-native-maps', () => {
 });
 
 const GoogleMap = createMapView({ hasMapKey: true });
-const BASE_PROPS = { routes: [buildMapRoute()], routeMarkers: 'none', camera: { mode: 'fitRoutes' } };
+const BASE_PROPS = {
+  routes: [buildMapRoute()],
+  routeMarkers: 'none',
+  camera: { mode: 'fitRoutes' },
+};
 
 function renderMap(props = {}) {
   render(<GoogleMap {...BASE_PROPS} {...props} />);
@@ -84,7 +88,9 @@ test('a pin that is resolved is drawn again', () => {
   renderReadyMap({ pins: [buildPin('a', 4000)] });
   act(() => jest.advanceTimersByTime(1000));
 
-  screen.rerender(<GoogleMap {...BASE_PROPS} pins={[buildPin('a', 4000, { variant: 'resolved' })]} />);
+  screen.rerender(
+    <GoogleMap {...BASE_PROPS} pins={[buildPin('a', 4000, { variant: 'resolved' })]} />,
+  );
 
   expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(true);
 });
@@ -99,7 +105,9 @@ test('the camera follows the user', () => {
   const camera = { mode: 'followUser' };
   const map = renderReadyMap({ camera, userPosition: { lat: 50, lng: 5, heading: 0 } });
 
-  screen.rerender(<GoogleMap {...BASE_PROPS} camera={camera} userPosition={{ lat: 50.01, lng: 5, heading: 0 }} />);
+  screen.rerender(
+    <GoogleMap {...BASE_PROPS} camera={camera} userPosition={{ lat: 50.01, lng: 5, heading: 0 }} />,
+  );
 
   expect(map.animateCamera.mock.lastCall[0].center.latitude).toBeCloseTo(50.01, 6);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildIncident, RECORD_TIME } from '../../../../__integration__/support/factories';
 import { filterIncidents, NO_FILTERS } from '../boardFilters';

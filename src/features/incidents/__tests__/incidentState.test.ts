@@ -1,5 +1,15 @@
-import { buildIncident, buildStage, RECORD_TIME } from '../../../../__integration__/support/factories';
-import { canAcknowledge, describePositionSource, listIncidentChips, listPositionWarnings, suggestResponseRole } from '../incidentDetailState';
+import {
+  buildIncident,
+  buildStage,
+  RECORD_TIME,
+} from '../../../../__integration__/support/factories';
+import {
+  canAcknowledge,
+  describePositionSource,
+  listIncidentChips,
+  listPositionWarnings,
+  suggestResponseRole,
+} from '../incidentDetailState';
 import { getIncidentRowState } from '../incidentRowState';
 
 const NOW_MS = Date.parse(RECORD_TIME) + 4 * 60_000;

@@ -2,7 +2,12 @@ import { buildIncident, RECORD_TIME } from '../../../../__integration__/support/
 import { buildIncidentTimeline } from '../incidentTimeline';
 
 function buildTimeline(overrides, history, now = RECORD_TIME) {
-  return buildIncidentTimeline(buildIncident(overrides), history, 'Europe/Brussels', Date.parse(now));
+  return buildIncidentTimeline(
+    buildIncident(overrides),
+    history,
+    'Europe/Brussels',
+    Date.parse(now),
+  );
 }
 
 function buildEntry(action, actorRole, assignedRole = null) {
@@ -21,7 +26,13 @@ test('each history entry is one step', () => {
   ];
 
   expect(buildTimeline({}, history).map(({ title }) => title)).toEqual([
-    'Reported', 'Photo added', 'Seen by HQ', 'Assigned to Recovery', 'Acknowledged by Recovery', 'Resolved by HQ', 'Reopened by HQ',
+    'Reported',
+    'Photo added',
+    'Seen by HQ',
+    'Assigned to Recovery',
+    'Acknowledged by Recovery',
+    'Resolved by HQ',
+    'Reopened by HQ',
   ]);
 });
 
@@ -39,7 +50,10 @@ test('without its history the timeline has the steps that the incident records',
 });
 
 test('an assignment that is not acknowledged ends the timeline with a waiting step', () => {
-  expect(buildTimeline({ assignedRole: 'MED' }, []).at(-1)).toMatchObject({ title: 'Waiting for Medical', state: 'current' });
+  expect(buildTimeline({ assignedRole: 'MED' }, []).at(-1)).toMatchObject({
+    title: 'Waiting for Medical',
+    state: 'current',
+  });
 });
 
 test('a step from another day carries its date', () => {

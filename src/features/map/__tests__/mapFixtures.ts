@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildRoutePoint, buildStageRoute } from '../../../../__integration__/support/factories';
 import type { MapPin, MapRoute } from '../../../services/device';

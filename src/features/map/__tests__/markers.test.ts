@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildIncident } from '../../../../__integration__/support/factories';
 import { hasCollision } from '../markers';
@@ -34,7 +34,9 @@ describe('groupPins', () => {
       fc.property(pinsArbitrary, zoomArbitrary, (pins, zoom) => {
         const points = groupPins(pins, zoom).map(({ point }) => point);
         const getDistanceDp = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) * getScale(zoom);
-        return points.every((a) => points.every((b) => a === b || getDistanceDp(a, b) >= PIN_SPACING_DP));
+        return points.every((a) =>
+          points.every((b) => a === b || getDistanceDp(a, b) >= PIN_SPACING_DP),
+        );
       }),
     );
   });
@@ -48,10 +50,16 @@ describe('groupPins', () => {
 
 describe('layOutMarkers', () => {
   const route = buildMapRoute();
-  const listKm = (zoom) => layOutMarkers([route], 'distance', [], zoom).flatMap(({ distanceKm }) => distanceKm ?? []);
+  const listKm = (zoom) =>
+    layOutMarkers([route], 'distance', [], zoom).flatMap(({ distanceKm }) => distanceKm ?? []);
 
   test('km markers thin out as the map zooms out', () => {
-    expect([15, 13, 12, 8].map(listKm)).toEqual([[1, 2, 3, 4, 5, 6, 7, 8, 9], [2, 4, 6, 8], [5], []]);
+    expect([15, 13, 12, 8].map(listKm)).toEqual([
+      [1, 2, 3, 4, 5, 6, 7, 8, 9],
+      [2, 4, 6, 8],
+      [5],
+      [],
+    ]);
   });
 
   test('a km marker never collides with another marker', () => {
@@ -60,7 +68,14 @@ describe('layOutMarkers', () => {
         const markers = layOutMarkers([route], 'distance', pins, zoom);
         return markers
           .filter(({ kind }) => kind === 'distance')
-          .every((marker) => !hasCollision(marker, markers.filter((other) => other !== marker), getScale(zoom)));
+          .every(
+            (marker) =>
+              !hasCollision(
+                marker,
+                markers.filter((other) => other !== marker),
+                getScale(zoom),
+              ),
+          );
       }),
     );
   });
@@ -74,13 +89,20 @@ describe('layOutMarkers', () => {
   });
 
   test('repeated runs share a label, which is muted only if all of them are', () => {
-    const runs = [buildMapRoute({ id: 'a', label: 'SS3', isMuted: true }), buildMapRoute({ id: 'b', label: 'SS6' })];
+    const runs = [
+      buildMapRoute({ id: 'a', label: 'SS3', isMuted: true }),
+      buildMapRoute({ id: 'b', label: 'SS6' }),
+    ];
 
-    expect(layOutMarkers(runs, 'label', [], 12)).toMatchObject([{ text: 'SS3 · SS6', routeIds: ['a', 'b'], tone: 'default' }]);
+    expect(layOutMarkers(runs, 'label', [], 12)).toMatchObject([
+      { text: 'SS3 · SS6', routeIds: ['a', 'b'], tone: 'default' },
+    ]);
   });
 
   test('a label of many routes gives their count', () => {
-    const runs = [1, 2, 3, 4].map((number) => buildMapRoute({ id: `${number}`, label: `SS${number}` }));
+    const runs = [1, 2, 3, 4].map((number) =>
+      buildMapRoute({ id: `${number}`, label: `SS${number}` }),
+    );
 
     expect(layOutMarkers(runs, 'label', [], 12)).toMatchObject([{ text: 'SS1 +3' }]);
   });
@@ -102,7 +124,9 @@ describe('toMapPins', () => {
   });
 
   test('a Critical pin pulses until it is seen', () => {
-    const incidents = [null, '2027-03-13T10:00:05Z'].map((seenAt) => buildIncident({ severity: 3, seenAt }));
+    const incidents = [null, '2027-03-13T10:00:05Z'].map((seenAt) =>
+      buildIncident({ severity: 3, seenAt }),
+    );
 
     expect(toMapPins(incidents).map(({ isPulsing }) => isPulsing)).toEqual([true, false]);
   });

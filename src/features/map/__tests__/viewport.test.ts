@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getMetersPerDp, getWorldBounds, toCoordinate, toWorldPoint } from '../mercator';
 import { buildRoutePath } from '../routePath';
@@ -82,13 +82,20 @@ describe('applyTouchMove', () => {
   });
 
   test('doubling the distance between two fingers zooms in one level', () => {
-    const viewport = applyTouchMove(VIEWPORT, buildSample(150, 250), buildSample(100, 300), MAP_SIZE);
+    const viewport = applyTouchMove(
+      VIEWPORT,
+      buildSample(150, 250),
+      buildSample(100, 300),
+      MAP_SIZE,
+    );
 
     expect(viewport.zoom).toBeCloseTo(13);
   });
 
   test('lifting one of two fingers does not move the map', () => {
-    expect(applyTouchMove(VIEWPORT, buildSample(100, 300), buildSample(100), MAP_SIZE)).toBe(VIEWPORT);
+    expect(applyTouchMove(VIEWPORT, buildSample(100, 300), buildSample(100), MAP_SIZE)).toBe(
+      VIEWPORT,
+    );
   });
 });
 
