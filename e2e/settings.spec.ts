@@ -37,7 +37,7 @@ test('sign-out without signal warns about a queued report', async ({ openPhone, 
   await page.getByRole('tab', { name: 'Settings' }).click();
 
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByText('HQ doesn’t have 1 report yet')).toBeVisible();
+  await expect(page.getByText('1 report not sent yet')).toBeVisible();
   await page.getByRole('button', { name: 'Sign out anyway' }).click();
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();

@@ -96,6 +96,7 @@
     <li><span class="chip">Closed</span>The stage isn’t running. You can still report.</li>
     <li><span class="chip warning">Live</span>HQ has put the stage in operation. It isn’t released yet.</li>
     <li><span class="chip success">Cleared</span>Cars may start. Stay off the road.</li>
+    <li><span class="chip">Was cleared</span>Your phone has no connection, so it can’t confirm that this still holds. Stay off the road.</li>
     <li><span class="chip danger">Not clear</span>The stage was cleared, but has a Critical incident now. Cars may still be on it. Stay off the road and wait for HQ.</li>
   </ul>
 

@@ -48,6 +48,7 @@ export function Banner({
   const { foreground, background } = tones[tone];
   const isCritical = tone === 'critical';
   const hasChevron = onPress && !onDismiss && trailing === undefined;
+  const contentStyle = [styles.content, onDismiss && styles.dismissibleContent];
 
   const content = (
     <>
@@ -73,11 +74,11 @@ export function Banner({
       style={[styles.banner, { backgroundColor: background }, isFloating && styles.floating, style]}
     >
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable onPress={() => onPress()} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {onDismiss && (
         <IconButton icon="close" label="Dismiss" color={foreground} onPress={onDismiss} />
@@ -98,5 +99,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  dismissibleContent: { paddingRight: 0 },
   texts: { flex: 1 },
 });

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   },
   activeBox: { borderColor: colors.accent, backgroundColor: colors.card },
   invalidBox: { borderColor: colors.danger },
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.transparent },
+  // iOS sends no touches to a view whose opacity is below 0.01. The tiny font puts the caret
+  // after the last character wherever the user taps.
+  input: { position: 'absolute', inset: 0, opacity: 0.02, fontSize: 1, color: colors.transparent },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, touchTarget } from '../../theme';
 import { IconButton } from './IconButton';
@@ -15,7 +15,9 @@ export type HeaderBarProps = {
   isCompact?: boolean;
 };
 
-const LONG_TITLE_LENGTH = 22;
+// Estimates that decide whether the title fits on one line at its full size.
+const TITLE_CHARACTER_WIDTH_DP = 13;
+const CONTROLS_WIDTH_DP = 130;
 
 /** The title row of `PageHeader` and `PanelHeader`. */
 export function HeaderBar({
@@ -26,7 +28,9 @@ export function HeaderBar({
   isCompact,
   isOnPanel,
 }: HeaderBarProps & { isOnPanel?: boolean }): ReactElement {
-  const largeVariant = title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'title';
+  const availableWidth = useWindowDimensions().width - CONTROLS_WIDTH_DP;
+  const largeVariant =
+    title.length * TITLE_CHARACTER_WIDTH_DP > availableWidth ? 'subtitle' : 'title';
 
   return (
     <View style={styles.bar}>

@@ -27,8 +27,8 @@ const EXPLANATIONS = {
       },
       {
         icon: 'lock-closed-outline',
-        title: 'Nobody follows you',
-        subtitle: 'Your position leaves this phone only in a report.',
+        title: 'No live tracking',
+        subtitle: 'HQ gets your position only in a report.',
       },
     ],
   },

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: touchTarget.gloved,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   texts: { flex: 1 },
   disabled: { opacity: 0.45 },

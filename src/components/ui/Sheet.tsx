@@ -3,6 +3,7 @@ import { useContext, useEffect, useState, type ReactElement, type ReactNode } fr
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -40,9 +41,14 @@ type Props = {
 };
 
 export function Sheet({ isVisible, ...contentProps }: Props): ReactElement | null {
-  const isScreenFocused = useIsScreenFocused();
-  if (!isVisible || !isScreenFocused) return null;
+  const isOpen = useIsScreenFocused() && isVisible;
 
+  useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen) return null;
   return (
     <Portal>
       <SheetContent {...contentProps} />

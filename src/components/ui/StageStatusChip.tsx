@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { getClearedState } from '../../helpers/clearedStage';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import type { Stage, StageStatus } from '../../services/api/types';
 import { Chip } from './Chip';
 
@@ -13,14 +15,17 @@ const STATUS_CHIPS: Record<StageStatus, ChipProps> = {
 };
 
 const BLOCKED_CHIP: ChipProps = { label: 'Not clear', tone: 'critical', icon: 'warning' };
+const UNCONFIRMED_CHIP: ChipProps = { label: 'Was cleared', tone: 'neutral' };
 
-/** A cleared stage with a blocking Critical incident is never presented as cleared. */
-export function getStageStatusChip({ status, blockingIncidentCount }: StageState): ChipProps {
-  return status === 'cleared' && blockingIncidentCount > 0 ? BLOCKED_CHIP : STATUS_CHIPS[status];
+export function getStageStatusChip(stage: StageState, isConnected = true): ChipProps {
+  const clearedState = getClearedState(stage, isConnected);
+  if (clearedState === 'blocked') return BLOCKED_CHIP;
+  return clearedState === 'unconfirmed' ? UNCONFIRMED_CHIP : STATUS_CHIPS[stage.status];
 }
 
 type Props = { stage: StageState };
 
 export function StageStatusChip({ stage }: Props): ReactElement {
-  return <Chip {...getStageStatusChip(stage)} />;
+  const isConnected = useConnectionStatus() === 'connected';
+  return <Chip {...getStageStatusChip(stage, isConnected)} />;
 }

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 
@@ -18,12 +17,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isDisabledRef.current) {
-      navigation.dispatch(data.action);
-      return;
-    }
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
+    if (isDisabledRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
   });
 
   function discardChanges(): void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, Icon, RoleBadge, Text } from '../../components/ui';
+import { Card, Chip, RoleBadge, Text } from '../../components/ui';
 import { formatDateRange } from '../../helpers/dates';
 import { formatCount, joinDetails } from '../../helpers/format';
 import { ROLE_LABELS } from '../../helpers/labels';
@@ -20,19 +20,16 @@ export function TodayEventCard({ event, onPress }: Props): ReactElement {
         </Text>
         <RoleBadge role={event.role} isOnPanel />
       </View>
-      <View style={styles.row}>
-        <View style={styles.titles}>
-          <Text variant="title" tone="inverse" numberOfLines={3}>
-            {event.name}
-          </Text>
-          <Text tone="panelSecondary">
-            {joinDetails(
-              formatDateRange(event.startDate, event.endDate),
-              formatCount(event.stageCount, 'stage'),
-            )}
-          </Text>
-        </View>
-        <Icon name="chevron-forward" color={colors.panelTextSecondary} />
+      <View>
+        <Text variant="title" tone="inverse" numberOfLines={3}>
+          {event.name}
+        </Text>
+        <Text tone="panelSecondary">
+          {joinDetails(
+            formatDateRange(event.startDate, event.endDate),
+            formatCount(event.stageCount, 'stage'),
+          )}
+        </Text>
       </View>
     </Card>
   );
@@ -42,5 +39,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xxl },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   roleLabel: { flex: 1, textAlign: 'right' },
-  titles: { flex: 1 },
 });

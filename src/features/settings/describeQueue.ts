@@ -14,9 +14,9 @@ export function getQueueChip(summary: QueueSummary): { label: string; tone: Tone
 /** Returns what a sign-out leaves unsent, or null when the queue is known to be empty. */
 export function getSignOutWarning(summary: QueueSummary): string | null {
   const reportCount = summary.queuedCount + summary.failedCount;
-  if (reportCount > 0) return `HQ doesn’t have ${formatCount(reportCount, 'report')} yet`;
+  if (reportCount > 0) return `${formatCount(reportCount, 'report')} not sent yet`;
   if (summary.photoCount > 0) {
-    return `HQ doesn’t have ${formatCount(summary.photoCount, 'photo')} yet`;
+    return `${formatCount(summary.photoCount, 'photo')} not sent yet`;
   }
   return summary.isLoaded ? null : 'You may have unsent reports';
 }

@@ -1,13 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  Card,
-  getStageStatusChip,
-  StageNumberTile,
-  StageStatusChip,
-  Text,
-} from '../../components/ui';
+import { Card, Chip, getStageStatusChip, StageNumberTile, Text } from '../../components/ui';
+import { CLEARED_STATE_TEXTS, getClearedState } from '../../helpers/clearedStage';
 import { formatLength } from '../../helpers/format';
 import { formatStageTitle } from '../../helpers/labels';
 import { useStageRoute } from '../../hooks/stages/useStageRoute';
@@ -15,46 +10,52 @@ import type { Stage } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 
-/** Below this width, divided by the font scale, the name takes the thumbnail's space. */
+// On a narrow screen, with large text or beside a long name, the name takes the thumbnail's space.
 const THUMBNAIL_MIN_WIDTH_DP = 350;
+const THUMBNAIL_MAX_NAME_LENGTH = 22;
 
-type Props = { stage: Stage; onSelect: (stageId: string) => void };
+const CLEARED_TONES = { confirmed: 'success', unconfirmed: 'warning', blocked: 'danger' } as const;
 
-export const StageCard = memo(function StageCard({ stage, onSelect }: Props): ReactElement {
+type Props = { stage: Stage; isConnected: boolean; onSelect: (stageId: string) => void };
+
+export const StageCard = memo(function StageCard({
+  stage,
+  isConnected,
+  onSelect,
+}: Props): ReactElement {
   const { data: routePoints } = useStageRoute(stage);
   const { width, fontScale } = useWindowDimensions();
   const lengthText = formatLength(stage.lengthM);
-  const isBlocked = stage.status === 'cleared' && stage.blockingIncidentCount > 0;
+  const chip = getStageStatusChip(stage, isConnected);
+  const clearedState = getClearedState(stage, isConnected);
+  const hasThumbnail =
+    width / fontScale >= THUMBNAIL_MIN_WIDTH_DP && stage.name.length <= THUMBNAIL_MAX_NAME_LENGTH;
 
   return (
     <Card
-      variant={isBlocked ? 'danger' : 'plain'}
-      aria-label={`${formatStageTitle(stage)}, ${lengthText}, ${getStageStatusChip(stage).label}`}
+      variant={clearedState === 'blocked' ? 'danger' : 'plain'}
+      aria-label={`${formatStageTitle(stage)}, ${lengthText}, ${chip.label}`}
       onPress={() => onSelect(stage.id)}
       style={styles.card}
     >
       <View style={styles.row}>
         <StageNumberTile number={stage.number} />
         <View style={styles.texts}>
-          <Text isBold numberOfLines={2}>
+          <Text isBold numberOfLines={3}>
             {stage.name}
           </Text>
           <Text variant="label" tone="secondary">
             {lengthText}
           </Text>
         </View>
-        {width / fontScale >= THUMBNAIL_MIN_WIDTH_DP && (
-          <RouteThumbnail routePoints={routePoints} />
-        )}
+        {hasThumbnail && <RouteThumbnail routePoints={routePoints} width={42} />}
         <View style={styles.status}>
-          <StageStatusChip stage={stage} />
+          <Chip {...chip} />
         </View>
       </View>
-      {stage.status === 'cleared' && (
-        <Text variant="label" tone={isBlocked ? 'danger' : 'success'}>
-          {isBlocked
-            ? 'Critical incident on a cleared stage. Cars may be running.'
-            : 'Cleared: cars may start. Stay off the road.'}
+      {clearedState && (
+        <Text variant="label" tone={CLEARED_TONES[clearedState]}>
+          {CLEARED_STATE_TEXTS[clearedState]}
         </Text>
       )}
     </Card>
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
   card: { padding: 14, gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, marginLeft: spacing.xs },
-  status: { minWidth: 86, alignItems: 'flex-end' },
+  status: { minWidth: 90, alignItems: 'flex-end' },
 });

@@ -26,7 +26,7 @@ export function StageList({ stages }: Props): ReactElement {
         message={
           isHq
             ? 'Add each stage from its GPX file. Crews see it straight away.'
-            : 'They appear here as soon as HQ adds them.'
+            : 'They appear when HQ adds them.'
         }
       >
         {isHq && (
@@ -42,11 +42,16 @@ export function StageList({ stages }: Props): ReactElement {
 
   return (
     <Section title="Stages" trailing={<ConnectionChip status={connectionStatus} />}>
-      <Text variant="label" tone="secondary">
+      <Text variant="caption" tone="secondary">
         Until you open a stage, alerts need the app on screen.
       </Text>
       {stages.map((stage) => (
-        <StageCard key={stage.id} stage={stage} onSelect={openStage} />
+        <StageCard
+          key={stage.id}
+          stage={stage}
+          isConnected={connectionStatus === 'connected'}
+          onSelect={openStage}
+        />
       ))}
     </Section>
   );

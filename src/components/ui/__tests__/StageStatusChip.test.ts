@@ -15,3 +15,9 @@ test('a cleared stage with a blocking incident is a warning', () => {
 test('a live stage keeps its status with a blocking incident', () => {
   expect(getStageStatusChip({ status: 'live', blockingIncidentCount: 1 }).label).toBe('Live');
 });
+
+test('a cleared stage is not green without a connection', () => {
+  const chip = getStageStatusChip({ status: 'cleared', blockingIncidentCount: 0 }, false);
+
+  expect(chip).toMatchObject({ label: 'Was cleared', tone: 'neutral' });
+});

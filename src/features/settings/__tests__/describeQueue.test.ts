@@ -15,8 +15,8 @@ test.each([
 test.each([
   [{}, null],
   [{ isLoaded: false }, 'You may have unsent reports'],
-  [{ photoCount: 1 }, 'HQ doesn’t have 1 photo yet'],
-  [{ failedCount: 1, queuedCount: 2 }, 'HQ doesn’t have 3 reports yet'],
+  [{ photoCount: 1 }, '1 photo not sent yet'],
+  [{ failedCount: 1, queuedCount: 2 }, '3 reports not sent yet'],
 ])('the sign-out warning for %j is %j', (counts, expectedWarning) => {
   expect(getSignOutWarning({ ...EMPTY_QUEUE, ...counts })).toBe(expectedWarning);
 });
