@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.lg,
+    gap: spacing.xl,
     paddingHorizontal: spacing.lg,
   },
   card: { width: '100%', maxWidth: 420, borderRadius: radius.sheet },

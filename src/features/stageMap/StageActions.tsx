@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '../../components/ui';
 import { colors, radius, shadows, spacing, touchTarget } from '../../theme';
-import { HintTarget } from '../hints/HintTarget';
 import { ReportButton } from './ReportButton';
 
 type Props = { stageId: string; unresolvedCount: number; onReport: () => void };
@@ -20,13 +19,7 @@ export function StageActions({ stageId, unresolvedCount, onReport }: Props): Rea
         unresolvedCount={unresolvedCount}
         onPress={() => navigation.navigate('StageIncidents', { stageId })}
       />
-      <View style={styles.report}>
-        {/* The hints draw their own Report button, which hides this target's square spotlight. */}
-        <View style={styles.hintTarget}>
-          <HintTarget name="report" />
-        </View>
-        <ReportButton onPress={onReport} />
-      </View>
+      <ReportButton onPress={onReport} />
       <SideAction
         icon="flag-outline"
         label="Clearance"
@@ -79,8 +72,6 @@ const styles = StyleSheet.create({
     maxWidth: 362,
     pointerEvents: 'box-none',
   },
-  report: { alignItems: 'center', justifyContent: 'center' },
-  hintTarget: { position: 'absolute' },
   // Both side actions have one width, which keeps Report centred.
   action: { width: 84, alignItems: 'center', gap: spacing.xs },
   circle: {

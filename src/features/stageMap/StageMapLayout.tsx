@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapEdgeInsets } from '../../services/device';
 import { colors, CONTENT_MAX_WIDTH_DP, spacing, touchTarget } from '../../theme';
 import { HazardBanner } from '../alerts/HazardBanner';
+import { HintTarget } from '../hints/HintTarget';
 import { REPORT_BUTTON_MARGIN_DP } from './ReportButton';
 
 /** Under many banners the camera keeps this much height, and the banners overlap it. */
@@ -69,7 +70,9 @@ export function StageMapLayout(props: Props): ReactElement {
           </View>
         )}
       </View>
-      <View style={[styles.actions, { bottom: actionsBottom }]}>{actions}</View>
+      <HintTarget name="report" style={[styles.actions, { paddingBottom: actionsBottom }]}>
+        {actions}
+      </HintTarget>
     </View>
   );
 }
@@ -95,5 +98,12 @@ const styles = StyleSheet.create({
     paddingRight: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  actions: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'box-none' },
+  actions: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });
