@@ -85,6 +85,6 @@ test('loading and error', async ({ rally, openPhone }) => {
 test('assignment bar', async ({ rally, openPhone }) => {
   const medical = await openPhone({ rally, role: 'MED', stage: rally.stage, km: 1 });
   await rally.assignIncident(await rally.fileIncident(CRASH), 'MED');
-  await expect(medical.page.getByText('Assigned to you')).toBeVisible();
+  await expect(medical.page.getByText('Assigned to you: Crash')).toBeVisible();
   await medical.capture('assignment-bar', ['phone', 'small']);
 });

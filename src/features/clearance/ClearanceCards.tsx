@@ -3,16 +3,20 @@ import type { ReactElement } from 'react';
 
 import { IconTile, Row, RowGroup } from '../../components/ui';
 import { useClearance } from '../../hooks/clearance/useClearance';
+import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useStages } from '../../hooks/stages/useStages';
 import { useServerNow } from '../../hooks/useServerNow';
 import { getClearanceCardState } from './clearanceCardState';
 
 export function ClearanceCards(): ReactElement {
   const navigation = useNavigation();
+  const { role } = useOpenEvent();
   const nowMs = useServerNow();
   const stages = useStages().data ?? [];
   const requests = useClearance().data?.requests ?? [];
-  const cards = stages.flatMap((stage) => getClearanceCardState(stage, requests, nowMs) ?? []);
+  const cards = stages.flatMap(
+    (stage) => getClearanceCardState({ stage, requests, role, nowMs }) ?? [],
+  );
 
   return (
     <>

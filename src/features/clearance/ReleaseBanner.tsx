@@ -15,7 +15,7 @@ import { ReleaseHazards } from './ReleaseHazards';
 import type { PendingRelease } from './usePendingRelease';
 
 /** On a shorter screen the emblem is left out, so that the hazards stay in view. */
-const EMBLEM_MIN_HEIGHT_DP = 740;
+const EMBLEM_MIN_HEIGHT_DP = 700;
 
 /**
  * The 0 car's full-screen notice of an approved request. While a stage is opened, Report keeps its

@@ -1,7 +1,7 @@
 import { getStageClearance } from '../../helpers/clearance';
 import { formatAge, joinDetails } from '../../helpers/format';
 import { formatStageCode } from '../../helpers/labels';
-import type { ClearanceRequest, Stage } from '../../services/api/types';
+import type { ClearanceRequest, Role, Stage } from '../../services/api/types';
 
 export type ClearanceCardState = {
   stageId: string;
@@ -10,28 +10,35 @@ export type ClearanceCardState = {
   subtitle: string;
 };
 
-/** Returns the Live board's card for a stage whose release is under way or no longer holds. */
-export function getClearanceCardState(
-  stage: Stage,
-  requests: ClearanceRequest[],
-  nowMs: number,
-): ClearanceCardState | null {
+type ClearanceCardInput = { stage: Stage; requests: ClearanceRequest[]; role: Role; nowMs: number };
+
+const NEXT_STEPS = {
+  requested: { role: 'HQ', name: 'HQ' },
+  approved: { role: '0', name: 'the 0 car' },
+} as const;
+
+/** Returns the card of a stage whose release is under way or no longer holds. */
+export function getClearanceCardState(input: ClearanceCardInput): ClearanceCardState | null {
+  const { stage, requests, role, nowMs } = input;
   const { phase, isBlocked, latestRequest } = getStageClearance(stage, requests);
   const code = formatStageCode(stage);
   const stageId = stage.id;
 
-  if (phase === 'requested' && latestRequest) {
-    const age = formatAge(nowMs - Date.parse(latestRequest.requestedAt));
-    const subtitle = joinDetails('RACB', age, isBlocked && 'blocked');
-    return { stageId, variant: 'accent', title: `${code} release requested`, subtitle };
-  }
   if (phase !== 'idle' && isBlocked) {
-    const subtitle = `Critical incident after ${phase === 'cleared' ? 'release' : 'approval'}`;
-    return { stageId, variant: 'danger', title: `${code} is not clear`, subtitle };
+    const title = phase === 'requested' ? `${code} request blocked` : `${code} is not clear`;
+    return { stageId, variant: 'danger', title, subtitle: 'A Critical incident is unresolved' };
   }
-  if (phase === 'approved') {
-    const subtitle = 'Waiting for the 0 car';
-    return { stageId, variant: 'plain', title: `${code} release approved`, subtitle };
-  }
-  return null;
+  if (phase === 'idle' || phase === 'cleared' || !latestRequest) return null;
+
+  const isOwnTurn = role === NEXT_STEPS[phase].role;
+  const waitMs = nowMs - Date.parse(latestRequest.approvedAt ?? latestRequest.requestedAt);
+  return {
+    stageId,
+    variant: isOwnTurn ? 'accent' : 'plain',
+    title: `${code} release ${phase}`,
+    subtitle: joinDetails(
+      `Waiting for ${isOwnTurn ? 'you' : NEXT_STEPS[phase].name}`,
+      formatAge(waitMs),
+    ),
+  };
 }
