@@ -32,6 +32,7 @@ def create_asgi_app(flask_app: Flask) -> ASGIApp:
         async with asyncio.TaskGroup() as group:
             tasks = [
                 group.create_task(listener.listen_forever()),
+                group.create_task(registry.serve_crews()),
                 group.create_task(send_heartbeats(registry)),
             ]
             await listener.first_attempt_finished.wait()

@@ -104,5 +104,6 @@ def create_response(operation: Operation, result: object) -> Response:
     adapter = operation.response_adapter
     if adapter is None:
         return Response(status=status)
-    content = adapter.dump_json(adapter.validate_python(value))
+    # Looking up camelCase aliases first would raise an AttributeError for each field of each row.
+    content = adapter.dump_json(adapter.validate_python(value, by_alias=False, by_name=True))
     return Response(content, status=status, mimetype="application/json")

@@ -1,11 +1,12 @@
 """Session tokens: a signed JWT that names a row of the sessions table."""
 
+import functools
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 
 from stagewatch.auth.models import SessionRow
 from stagewatch.database import db
@@ -15,7 +16,7 @@ from stagewatch.errors import ApiError, ErrorCode
 SESSION_LIFETIME = timedelta(days=30)
 TOKEN_ALGORITHM = "HS256"
 
-SELECT_SESSION_USER = select(SessionRow.user_id).where(SessionRow.id == bindparam("session_id"))
+SELECT_SESSION_EXISTS = select(exists().where(SessionRow.id == bindparam("session_id")))
 
 
 @dataclass(frozen=True)
@@ -42,9 +43,18 @@ def decode_caller(authorization_header: str | None) -> Caller:
     scheme, _, token = (authorization_header or "").partition(" ")
     if scheme.lower() != "bearer":
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no bearer token")
+    caller = verify_token(token, get_secret_key())
+    if caller.expires_at <= datetime.now(UTC):
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The token is expired")
+    return caller
+
+
+@functools.lru_cache(maxsize=4096)
+def verify_token(token: str, secret_key: str) -> Caller:
+    """Decoding costs as much as a query, so valid tokens are cached and may since have expired."""
     try:
         claims = jwt.decode(
-            token, get_secret_key(), [TOKEN_ALGORITHM], options={"require": ["sub", "jti", "exp"]}
+            token, secret_key, [TOKEN_ALGORITHM], options={"require": ["sub", "jti", "exp"]}
         )
     except jwt.InvalidTokenError:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token is invalid or expired") from None
@@ -56,7 +66,7 @@ def decode_caller(authorization_header: str | None) -> Caller:
 
 
 def check_session(caller: Caller) -> None:
-    if db.session.scalar(SELECT_SESSION_USER, {"session_id": caller.session_id}) is None:
+    if not db.session.connection().scalar(SELECT_SESSION_EXISTS, {"session_id": caller.session_id}):
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token's session was signed out")
 
 

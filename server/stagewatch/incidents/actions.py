@@ -16,8 +16,7 @@ from stagewatch.incidents.models import (
     IncidentRow,
     IncidentStatus,
 )
-from stagewatch.incidents.schemas import Incident
-from stagewatch.live.publisher import publish_incident
+from stagewatch.live.publisher import publish_incident_update
 from stagewatch.memberships.access import load_authorized_row
 from stagewatch.memberships.models import MembershipRow
 from stagewatch.memberships.roles import ALL_ROLES, CONTROL_ROLES, HQ_ONLY, RESPONDER_ROLES, Role
@@ -129,4 +128,4 @@ def record_action(
             occurred_at=datetime.now(UTC),
         )
     )
-    publish_incident("incident.updated", Incident.model_validate(incident), previous_role)
+    publish_incident_update(incident, previous_role)

@@ -6,8 +6,7 @@ from sqlalchemy import func, select
 
 from stagewatch.database import db
 from stagewatch.incidents.models import IncidentRow
-from stagewatch.incidents.schemas import Incident
-from stagewatch.live.publisher import publish_incident, publish_stage
+from stagewatch.live.publisher import publish_incident_update, publish_stage
 from stagewatch.stages.models import StageRow
 
 
@@ -34,6 +33,6 @@ def override_blocking_incidents(stage: StageRow) -> list[UUID]:
     for incident in incidents:
         incident.is_clearance_blocking = False
         incident.version += 1
-        publish_incident("incident.updated", Incident.model_validate(incident))
+        publish_incident_update(incident)
     update_blocking_count(stage)
     return [incident.id for incident in incidents]

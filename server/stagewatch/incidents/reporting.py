@@ -7,7 +7,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import uuid4
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import Row, bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from stagewatch.auth.sessions import Caller
@@ -25,7 +25,8 @@ from stagewatch.incidents.models import (
 from stagewatch.incidents.position import determine_position
 from stagewatch.incidents.schemas import Incident, IncidentCreate
 from stagewatch.incidents.timestamps import clamp_device_time, derive_occurred_at
-from stagewatch.live.publisher import publish_incident, publish_stage
+from stagewatch.incidents.visibility import build_release_approved_clause
+from stagewatch.live.publisher import publish_incident_creation, publish_stage
 from stagewatch.memberships.access import load_authorized_row
 from stagewatch.memberships.models import MembershipRow
 from stagewatch.stages.access import lock_stage
@@ -55,8 +56,34 @@ SELECT_REPORT_CONTEXT = (
     )
     .with_for_update(read=True, key_share=True, of=StageRow)
 )
-INSERT_INCIDENT = insert(IncidentRow).on_conflict_do_nothing().returning(IncidentRow.id)
-INSERT_HISTORY_ENTRY = insert(IncidentHistoryRow)
+NEW_INCIDENT = (
+    insert(IncidentRow)
+    .values({column: bindparam(f"new_{column.name}") for column in IncidentRow.__table__.columns})
+    .on_conflict_do_nothing()
+    .returning(IncidentRow)
+    .cte()
+)
+FIRST_HISTORY_ENTRY = {
+    "id": func.gen_random_uuid(),
+    "incident_id": NEW_INCIDENT.c.id,
+    "incident_version": NEW_INCIDENT.c.version,
+    "action": literal(IncidentAction.REPORTED.value),
+    "actor_id": NEW_INCIDENT.c.reporter_id,
+    "actor_role": NEW_INCIDENT.c.reporter_role,
+    "occurred_at": NEW_INCIDENT.c.received_at,
+}
+NEW_HISTORY_ENTRY = (
+    insert(IncidentHistoryRow)
+    .from_select(list(FIRST_HISTORY_ENTRY), select(*FIRST_HISTORY_ENTRY.values()))
+    .cte()
+)
+# Inserts both rows and returns whether the stage has an approved release request. For a repeated
+# `client_id` it inserts nothing and returns no row.
+INSERT_INCIDENT = (
+    select(build_release_approved_clause(NEW_INCIDENT.c.stage_id))
+    .select_from(NEW_INCIDENT)
+    .add_cte(NEW_HISTORY_ENTRY)
+)
 
 
 def store_report(*, caller: Caller, report: IncidentCreate) -> tuple[Incident, bool]:
@@ -65,8 +92,10 @@ def store_report(*, caller: Caller, report: IncidentCreate) -> tuple[Incident, b
     context = lock_report_context(caller, report, now)
     if context.recent_report_count < MAX_REPORTS_PER_WINDOW:
         incident = build_incident(caller, report, context, now)
-        if insert_incident(incident):
-            publish_incident("incident.created", incident)
+        parameters = {f"new_{name}": value for name, value in incident}
+        is_release_approved = db.session.connection().scalar(INSERT_INCIDENT, parameters)
+        if is_release_approved is not None:
+            publish_incident_creation(incident, is_release_approved=is_release_approved)
             if incident.is_clearance_blocking:
                 update_blocking_count(db.session.get_one(StageRow, report.stage_id))
             return incident, True
@@ -149,20 +178,3 @@ def build_incident(
         is_clearance_blocking=is_critical,
         version=1,
     )
-
-
-def insert_incident(incident: Incident) -> bool:
-    """Insert the incident and its first history entry. Return false for a repeated `client_id`."""
-    connection = db.session.connection()
-    if connection.scalar(INSERT_INCIDENT, dict(incident)) is None:
-        return False
-    history_entry = {
-        "incident_id": incident.id,
-        "incident_version": incident.version,
-        "action": IncidentAction.REPORTED,
-        "actor_id": incident.reporter_id,
-        "actor_role": incident.reporter_role,
-        "occurred_at": incident.received_at,
-    }
-    connection.execute(INSERT_HISTORY_ENTRY, history_entry)
-    return True

@@ -13,8 +13,6 @@ from stagewatch.events.schemas import Event
 from stagewatch.incidents.schemas import Incident
 from stagewatch.stages.schemas import Stage
 
-IncidentMessageType = Literal["incident.created", "incident.updated"]
-
 
 class CloseCode(IntEnum):
     # The socket may have missed a message. The client reconnects and refetches.
@@ -36,7 +34,7 @@ class ServerClock(Schema):
 
 
 class IncidentMessage(Schema):
-    type: IncidentMessageType
+    type: Literal["incident.created", "incident.updated"]
     data: Incident
 
 

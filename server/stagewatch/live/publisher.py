@@ -13,6 +13,7 @@ from stagewatch.clearance.schemas import ClearanceOverride, ClearanceRequest
 from stagewatch.database import db
 from stagewatch.events.models import EventRow
 from stagewatch.events.schemas import Event
+from stagewatch.incidents.models import IncidentRow
 from stagewatch.incidents.schemas import Incident
 from stagewatch.incidents.visibility import IncidentScope, build_release_approved_clause
 from stagewatch.live import messages
@@ -53,11 +54,13 @@ def publish_clearance_override(override: ClearanceOverrideRow) -> None:
     publish_message(override.event_id, messages.ClearanceOverrideMessage(data=data))
 
 
-def publish_incident(
-    message_type: messages.IncidentMessageType,
-    incident: Incident,
-    previous_role: Role | None = None,
-) -> None:
+def publish_incident_creation(incident: Incident, *, is_release_approved: bool) -> None:
+    scope = IncidentScope(incident.stage_id, incident.reporter_id, None, is_release_approved)
+    message = messages.IncidentMessage(type="incident.created", data=incident)
+    publish_message(incident.event_id, message, included_scope=scope)
+
+
+def publish_incident_update(incident: IncidentRow, previous_role: Role | None = None) -> None:
     """Publish an incident, and its removal to those who saw it only through `previous_role`."""
     is_release_approved = db.session.scalars(
         SELECT_RELEASE_APPROVED, {"stage_id": incident.stage_id}
@@ -65,7 +68,9 @@ def publish_incident(
     scope = IncidentScope(
         incident.stage_id, incident.reporter_id, incident.assigned_role, is_release_approved
     )
-    message = messages.IncidentMessage(type=message_type, data=incident)
+    message = messages.IncidentMessage(
+        type="incident.updated", data=Incident.model_validate(incident)
+    )
     publish_message(incident.event_id, message, included_scope=scope)
     if previous_role is not None:
         data = messages.RemovedRecord.model_validate(incident)
@@ -94,8 +99,8 @@ def publish_message(
         # Only an override of more than a hundred incidents is this large. Clients refetch it.
         publish_disconnect(Disconnect(code=messages.CloseCode.TRY_AGAIN, event_id=event_id))
     else:
-        db.session.execute(NOTIFY, {"payload": payload})
+        db.session.connection().execute(NOTIFY, {"payload": payload})
 
 
 def publish_disconnect(disconnect: Disconnect) -> None:
-    db.session.execute(NOTIFY, {"payload": disconnect.model_dump_json()})
+    db.session.connection().execute(NOTIFY, {"payload": disconnect.model_dump_json()})

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import defaultdict
+from collections.abc import Mapping
 from datetime import UTC, datetime
 from uuid import UUID
 
@@ -24,6 +25,7 @@ class Registry:
         self._control_subscribers: defaultdict[UUID, Subscribers] = defaultdict(dict)
         self._crew_subscribers: defaultdict[UUID, Subscribers] = defaultdict(dict)
         self._subscribers_by_user: defaultdict[UUID, Subscribers] = defaultdict(dict)
+        self._crew_broadcasts: asyncio.Queue[Broadcast] = asyncio.Queue()
 
     def add_connection(self, connection: Connection) -> None:
         self._connections.add(connection)
@@ -52,17 +54,14 @@ class Registry:
                 del index[key]
 
     async def send_broadcast(self, broadcast: Broadcast) -> None:
-        """Write to HQ and SC first, then to the crews in batches between which requests run."""
-        for subscribers_by_event in (self._control_subscribers, self._crew_subscribers):
-            recipients = [
-                connection
-                for connection, viewer in subscribers_by_event.get(broadcast.event_id, {}).items()
-                if is_recipient(viewer, broadcast)
-            ]
-            for start in range(0, len(recipients), BROADCAST_BATCH_SIZE):
-                for connection in recipients[start : start + BROADCAST_BATCH_SIZE]:
-                    connection.enqueue_message(broadcast.text)
-                await yield_to_senders()
+        """Write to HQ and SC, and queue the broadcast for `serve_crews`."""
+        await send_in_batches(self._control_subscribers, broadcast)
+        self._crew_broadcasts.put_nowait(broadcast)
+
+    async def serve_crews(self) -> None:
+        """Runs as its own task, so that HQ never waits for an earlier broadcast to the crews."""
+        while True:
+            await send_in_batches(self._crew_subscribers, await self._crew_broadcasts.get())
 
     def send_heartbeat(self) -> None:
         """Send `heartbeat` to every subscriber whose token is still valid, and close the rest."""
@@ -84,14 +83,21 @@ class Registry:
                 connection.request_close(disconnect.code)
 
 
+async def send_in_batches(index: Mapping[UUID, Subscribers], broadcast: Broadcast) -> None:
+    """Send to the recipients among the event's subscribers. Other tasks run between batches."""
+    recipients = [
+        connection
+        for connection, viewer in index.get(broadcast.event_id, {}).items()
+        if is_recipient(viewer, broadcast)
+    ]
+    for start in range(0, len(recipients), BROADCAST_BATCH_SIZE):
+        for connection in recipients[start : start + BROADCAST_BATCH_SIZE]:
+            connection.enqueue_message(broadcast.text)
+        await asyncio.sleep(0)
+
+
 def is_recipient(viewer: Viewer, broadcast: Broadcast) -> bool:
     included_scope, excluded_scope = broadcast.included_scope, broadcast.excluded_scope
     if included_scope is not None and not is_incident_visible(viewer, included_scope):
         return False
     return excluded_scope is None or not is_incident_visible(viewer, excluded_scope)
-
-
-async def yield_to_senders() -> None:
-    # Sender tasks run in the next loop iteration, and uvloop flushes their writes at its end.
-    await asyncio.sleep(0)
-    await asyncio.sleep(0)

@@ -27,17 +27,19 @@ def add_subscriber(registry, role):
     return connection
 
 
-def test_hq_sends_before_any_crew_message_is_queued():
+def test_hq_does_not_wait_for_earlier_broadcasts_to_the_crews():
     async def run_scenario():
         registry = Registry()
-        crew, hq = add_subscriber(registry, Role.CC), add_subscriber(registry, Role.HQ)
-        broadcast_task = asyncio.create_task(registry.send_broadcast(BROADCAST))
+        crews = [add_subscriber(registry, Role.CC) for _ in range(1000)]
+        hq = add_subscriber(registry, Role.HQ)
+        crew_task = asyncio.create_task(registry.serve_crews())
 
-        await hq.queue.get()
+        await registry.send_broadcast(BROADCAST)
+        await registry.send_broadcast(BROADCAST)
 
-        assert crew.queue.empty()
-        await broadcast_task
-        assert crew.queue.get_nowait() == "message"
+        assert (hq.queue.qsize(), crews[-1].queue.qsize()) == (2, 0)
+        assert [await crews[-1].queue.get() for _ in range(2)] == ["message"] * 2
+        crew_task.cancel()
 
     asyncio.run(run_scenario())
 
