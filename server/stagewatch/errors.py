@@ -1,6 +1,7 @@
 """Error codes, and the handlers that give every failure the same response body."""
 
 import logging
+import traceback
 from enum import StrEnum
 from http import HTTPStatus
 
@@ -112,11 +113,23 @@ def handle_http_error(error: HTTPException) -> Response:
 
 
 def handle_database_error(error: sqlalchemy.exc.SQLAlchemyError) -> Response:
-    logger.error("Database unavailable: %s", error)
+    logger.error("Database unavailable: %s", describe_error(error))
     return handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"))
 
 
 def handle_unexpected_error(error: Exception) -> Response:
     # Flask's own handler would log the path, which can contain an invite code.
-    logger.error("%s %s failed", request.method, request.url_rule, exc_info=error)
+    logger.error(
+        "%s %s failed: %s\n%s",
+        request.method,
+        request.url_rule,
+        describe_error(error),
+        "".join(traceback.format_tb(error.__traceback__)),
+    )
     return handle_api_error(ApiError(ErrorCode.INTERNAL_ERROR, "Unexpected server error"))
+
+
+def describe_error(error: Exception) -> str:
+    """Return the type and first line. The rest of a database or validation error quotes input."""
+    first_line = str(error).partition("\n")[0]
+    return f"{type(error).__name__}: {first_line}"

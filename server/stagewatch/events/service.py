@@ -2,9 +2,9 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, bindparam, func, select
 
-from stagewatch.database import db
+from stagewatch.database import db, fetch_rows
 from stagewatch.errors import ApiError, ErrorCode
 from stagewatch.events.models import EventRow
 from stagewatch.events.schemas import EventCreate, EventUpdate
@@ -21,20 +21,18 @@ STAGE_COUNT = (
 SELECT_MEMBER_EVENTS = (
     select(EventRow.__table__, MembershipRow.role, STAGE_COUNT.label("stage_count"))
     .join_from(EventRow, MembershipRow)
-    .where(MembershipRow.active)
+    .where(MembershipRow.user_id == bindparam("user_id"), MembershipRow.active)
     .order_by(EventRow.start_date, EventRow.name, EventRow.id)
 )
 
 
 def list_member_events(*, user_id: UUID) -> Sequence[Row[Any]]:
-    return db.session.execute(SELECT_MEMBER_EVENTS.where(MembershipRow.user_id == user_id)).all()
+    return fetch_rows(SELECT_MEMBER_EVENTS, user_id=user_id)
 
 
 def get_member_event(*, user_id: UUID, event_id: UUID) -> Row[Any]:
-    statement = SELECT_MEMBER_EVENTS.where(
-        MembershipRow.user_id == user_id, EventRow.id == event_id
-    )
-    return db.session.execute(statement).one()
+    statement = SELECT_MEMBER_EVENTS.where(EventRow.id == event_id)
+    return db.session.execute(statement, {"user_id": user_id}).one()
 
 
 def lock_event(event_id: UUID) -> EventRow:

@@ -17,8 +17,7 @@ from stagewatch.incidents.models import (
     IncidentStatus,
 )
 from stagewatch.live.publisher import publish_incident_update
-from stagewatch.memberships.access import load_authorized_row
-from stagewatch.memberships.models import MembershipRow
+from stagewatch.memberships.access import Membership, load_authorized_row
 from stagewatch.memberships.roles import ALL_ROLES, CONTROL_ROLES, HQ_ONLY, RESPONDER_ROLES, Role
 from stagewatch.stages.access import lock_stage
 from stagewatch.stages.models import StageRow
@@ -102,7 +101,7 @@ def attach_photo(*, caller: Caller, incident_id: UUID, content: bytes) -> Incide
 
 def lock_incident(
     caller: Caller, incident_id: UUID, roles: Set[Role]
-) -> tuple[IncidentRow, MembershipRow]:
+) -> tuple[IncidentRow, Membership]:
     """Authorise the caller, take the stage lock, and return the incident's current state."""
     incident, membership = load_authorized_row(caller, IncidentRow, incident_id, roles)
     lock_stage(incident.stage_id)
@@ -112,7 +111,7 @@ def lock_incident(
 
 def record_action(
     incident: IncidentRow,
-    actor: MembershipRow,
+    actor: Membership,
     action: IncidentAction,
     previous_role: Role | None = None,
 ) -> None:

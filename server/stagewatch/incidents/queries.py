@@ -4,25 +4,33 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 
-from stagewatch.database import db
+from stagewatch.database import db, fetch_rows
 from stagewatch.incidents.models import IncidentHistoryRow, IncidentRow
 from stagewatch.incidents.schemas import Incident, IncidentDetail
-from stagewatch.incidents.visibility import Viewer, build_visibility_clause
+from stagewatch.incidents.visibility import build_visibility_clause
+from stagewatch.memberships.access import Membership
+from stagewatch.memberships.roles import Role
 
 SELECT_INCIDENTS = select(IncidentRow.__table__).order_by(IncidentRow.received_at, IncidentRow.id)
-
-
-def list_visible_incidents(*, event_id: UUID, viewer: Viewer) -> Sequence[Row[Any]]:
-    statement = SELECT_INCIDENTS.where(
-        IncidentRow.event_id == event_id, build_visibility_clause(viewer)
+SELECT_STAGE_INCIDENTS = SELECT_INCIDENTS.where(IncidentRow.stage_id == bindparam("stage_id"))
+SELECT_VISIBLE_INCIDENTS_BY_ROLE = {
+    role: SELECT_INCIDENTS.where(
+        IncidentRow.event_id == bindparam("event_id"),
+        build_visibility_clause(role, bindparam("user_id")),
     )
-    return db.session.execute(statement).all()
+    for role in Role
+}
+
+
+def list_visible_incidents(*, event_id: UUID, membership: Membership) -> Sequence[Row[Any]]:
+    statement = SELECT_VISIBLE_INCIDENTS_BY_ROLE[membership.role]
+    return fetch_rows(statement, event_id=event_id, user_id=membership.user_id)
 
 
 def list_stage_incidents(*, stage_id: UUID) -> Sequence[Row[Any]]:
-    return db.session.execute(SELECT_INCIDENTS.where(IncidentRow.stage_id == stage_id)).all()
+    return fetch_rows(SELECT_STAGE_INCIDENTS, stage_id=stage_id)
 
 
 def load_incident_detail(incident: IncidentRow) -> IncidentDetail:

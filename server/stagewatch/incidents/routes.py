@@ -19,7 +19,6 @@ from stagewatch.incidents.schemas import (
     IncidentDetail,
     PhotoUpload,
 )
-from stagewatch.incidents.visibility import Viewer
 from stagewatch.memberships.access import load_authorized_row, require_membership
 from stagewatch.memberships.roles import Role
 from stagewatch.stages.access import load_stage
@@ -31,8 +30,7 @@ blueprint = ApiBlueprint("incidents", __name__)
 def list_event_incidents(caller: Caller, event_id: UUID) -> Sequence[Row[Any]]:
     """The incidents that the caller's role sees without opening a stage."""
     membership = require_membership(caller, event_id)
-    viewer = Viewer(caller.user_id, membership.role)
-    return queries.list_visible_incidents(event_id=event_id, viewer=viewer)
+    return queries.list_visible_incidents(event_id=event_id, membership=membership)
 
 
 @blueprint.add_operation("GET", "/stages/<uuid:stage_id>/incidents", response=list[Incident])

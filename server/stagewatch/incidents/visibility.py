@@ -38,14 +38,12 @@ def build_release_approved_clause(stage_id: SQLColumnExpression[UUID]) -> Column
     )
 
 
-def build_visibility_clause(viewer: Viewer) -> ColumnElement[bool]:
-    """Return the SQL equivalent of `is_incident_visible`."""
-    if viewer.role in CONTROL_ROLES:
+def build_visibility_clause(role: Role, user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Return the SQL equivalent of `is_incident_visible` for a viewer without an opened stage."""
+    if role in CONTROL_ROLES:
         return true()
-    clauses = [IncidentRow.reporter_id == viewer.user_id, IncidentRow.assigned_role == viewer.role]
-    if viewer.opened_stage_id:
-        clauses.append(IncidentRow.stage_id == viewer.opened_stage_id)
-    if viewer.role is Role.ZERO:
+    clauses = [IncidentRow.reporter_id == user_id, IncidentRow.assigned_role == role]
+    if role is Role.ZERO:
         clauses.append(build_release_approved_clause(IncidentRow.stage_id))
     return or_(*clauses)
 

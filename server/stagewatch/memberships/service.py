@@ -2,11 +2,11 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, exists, select
+from sqlalchemy import Row, bindparam, exists, select
 
 from stagewatch.auth.models import UserRow
 from stagewatch.auth.sessions import Caller
-from stagewatch.database import db
+from stagewatch.database import db, fetch_rows
 from stagewatch.errors import ApiError, ErrorCode
 from stagewatch.events.service import lock_event
 from stagewatch.live.messages import CloseCode
@@ -20,24 +20,24 @@ from stagewatch.memberships.schemas import MemberUpdate
 SELECT_MEMBERS = (
     select(MembershipRow.__table__, UserRow.display_name, UserRow.email)
     .join_from(MembershipRow, UserRow)
+    .where(MembershipRow.event_id == bindparam("event_id"))
     .order_by(UserRow.display_name, UserRow.email)
 )
 
 
 def list_members(*, event_id: UUID) -> Sequence[Row[Any]]:
-    return db.session.execute(SELECT_MEMBERS.where(MembershipRow.event_id == event_id)).all()
+    return fetch_rows(SELECT_MEMBERS, event_id=event_id)
 
 
 def get_member(*, event_id: UUID, user_id: UUID) -> Row[Any]:
-    statement = SELECT_MEMBERS.where(MembershipRow.event_id == event_id, UserRow.id == user_id)
-    return db.session.execute(statement).one()
+    statement = SELECT_MEMBERS.where(UserRow.id == user_id)
+    return db.session.execute(statement, {"event_id": event_id}).one()
 
 
 def update_member(*, caller: Caller, event_id: UUID, user_id: UUID, changes: MemberUpdate) -> None:
-    caller_membership = require_membership(caller, event_id, HQ_ONLY)
+    require_membership(caller, event_id, HQ_ONLY)
     lock_event(event_id)
     # Another HQ may have demoted the caller while this transaction waited for the lock.
-    db.session.refresh(caller_membership)
     require_membership(caller, event_id, HQ_ONLY)
 
     membership = db.session.get(MembershipRow, (event_id, user_id))

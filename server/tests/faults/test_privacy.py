@@ -40,3 +40,15 @@ def test_forwarded_address_from_an_untrusted_peer_is_ignored(start_server, datab
     server = start_server(TRUSTED_PROXIES="192.0.2.200")
 
     assert request_code_through_proxy(server, database, "192.0.2.1") == "127.0.0.1"
+
+
+def test_database_error_is_logged_without_the_note(server, database, stage, hq):
+    database.execute("ALTER TABLE incidents ADD CONSTRAINT injected_fault CHECK (false) NOT VALID")
+    try:
+        response = server.post_report(hq, build_report(stage, note=NOTE))
+    finally:
+        database.execute("ALTER TABLE incidents DROP CONSTRAINT injected_fault")
+
+    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert "injected_fault" in server.read_log()
+    assert NOTE not in server.read_log()
