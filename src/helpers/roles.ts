@@ -9,3 +9,8 @@ export function isControlRole(role: Role): boolean {
 export function isResponseRole(role: Role): role is 'MED' | 'REC' {
   return role === 'MED' || role === 'REC';
 }
+
+/** RACB requests a release, HQ approves it and the 0 car acknowledges it. */
+export function hasClearanceStep(role: Role): boolean {
+  return role === 'RACB' || role === 'HQ' || role === '0';
+}

@@ -1,27 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { PageHeader, QueryView, RoleBadge, Screen } from '../components/ui';
+import { ClearanceCards } from '../features/clearance/ClearanceCards';
 import { QueuedReportsCard } from '../features/settings/QueuedReportsRow';
-import { ActiveClearanceList } from '../features/stages/ActiveClearanceList';
 import { AssignmentList } from '../features/stages/AssignmentList';
-import { hasClearanceStep } from '../features/stages/clearanceShortcuts';
 import { StageActions } from '../features/stages/StageActions';
 import { StageList } from '../features/stages/StageList';
 import { formatDateRange } from '../helpers/dates';
 import { joinDetails } from '../helpers/format';
 import { ROLE_LABELS } from '../helpers/labels';
-import { isResponseRole } from '../helpers/roles';
+import { hasClearanceStep, isResponseRole } from '../helpers/roles';
 import { useEventNavigation } from '../hooks/events/useEventNavigation';
 import { useOpenEvent } from '../hooks/events/useOpenEvent';
 import { useStages } from '../hooks/stages/useStages';
-import { useConnectionStatus } from '../hooks/useConnectionStatus';
+import { useIsOffline } from '../hooks/useIsOffline';
 
 export function StagePickerScreen(): ReactElement {
   const { name, role, startDate, endDate } = useOpenEvent();
   const { closeEvent } = useEventNavigation();
   const stagesQuery = useStages();
-  const connectionStatus = useConnectionStatus();
-  const isOffline = connectionStatus === 'noSignal' || connectionStatus === 'unreachable';
+  const isOffline = useIsOffline();
 
   return (
     <Screen
@@ -41,7 +39,7 @@ export function StagePickerScreen(): ReactElement {
           <>
             {hasClearanceStep(role) && (
               <>
-                <ActiveClearanceList stages={stages} />
+                <ClearanceCards />
                 <StageActions stages={stages} />
               </>
             )}

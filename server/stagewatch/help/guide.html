@@ -88,6 +88,7 @@
   <h2>Hazard alerts</h2>
   <ul>
     <li><p><b>As you approach</b>Your phone sounds, vibrates and counts down the distance. Each hazard sounds once in 10 minutes.</p></li>
+    <li><p><b>Keep it able to sound</b>A locked iPhone in silent mode plays no alert sound. On any phone, swiping Stagewatch away stops the alerts.</p></li>
     <li><p><b>Without signal</b>Your phone only knows the hazards it had already received. A quiet phone doesn’t mean a clear road.</p></li>
   </ul>
 

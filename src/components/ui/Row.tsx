@@ -4,6 +4,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { colors, spacing, touchTarget, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -43,11 +44,7 @@ export function Row({
         <Text isBold={isTitleBold} tone={tone === 'danger' ? 'danger' : 'primary'}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="label" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle text={subtitle} />
       </View>
       {hasChevron ? <Icon name="chevron-forward" color={colors.textSecondary} /> : trailing}
     </>

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, CONTENT_MAX_WIDTH_DP, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { OpenSheetCountContext } from './SheetHost';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { useIsScreenFocused } from './useIsScreenFocused';
@@ -96,11 +97,7 @@ function SheetContent({
             <Text role="heading" variant="subtitle">
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="label" tone="secondary">
-                {subtitle}
-              </Text>
-            ) : null}
+            <Subtitle text={subtitle} />
           </View>
           <IconButton icon="close" label="Close" color={colors.textSecondary} onPress={onClose} />
         </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 const MARKERS = {
@@ -41,11 +42,7 @@ export function Timeline({ steps }: Props): ReactElement {
                 <Text isBold tone={state === 'upcoming' ? 'secondary' : 'primary'}>
                   {title}
                 </Text>
-                {detail ? (
-                  <Text variant="label" tone="secondary">
-                    {detail}
-                  </Text>
-                ) : null}
+                <Subtitle text={detail} />
               </View>
               {time ? (
                 <Text variant="label" tone="secondary" isTabular style={styles.time}>

@@ -33,7 +33,7 @@ export function AlertSettings(): ReactElement {
         <ToggleRow
           icon={isSoundEnabled ? 'volume-high-outline' : 'volume-mute-outline'}
           title="Sound"
-          subtitle={isSoundEnabled ? 'Plays on silent too' : 'Alerts only vibrate'}
+          subtitle={isSoundEnabled ? 'On screen, plays on silent too' : 'Alerts only vibrate'}
           value={isSoundEnabled}
           onValueChange={(value) => setPreferences({ isSoundEnabled: value })}
         />

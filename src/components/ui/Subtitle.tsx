@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { Text } from './Text';
+
+type Props = { text: string | undefined };
+
+/** The secondary line below a title. Renders nothing without `text`. */
+export function Subtitle({ text }: Props): ReactElement | null {
+  if (!text) return null;
+
+  return (
+    <Text variant="label" tone="secondary">
+      {text}
+    </Text>
+  );
+}
