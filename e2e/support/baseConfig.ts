@@ -30,7 +30,7 @@ function createWebServers(hasDemoRally: boolean): PlaywrightTestConfig['webServe
   return [
     {
       name: 'API',
-      command: `exec ${python} -m dev --temporary-database ${hasDemoRally ? '' : '--no-seed'}`,
+      command: `exec ${python} -m dev --quiet --temporary-database ${hasDemoRally ? '' : '--no-seed'}`,
       cwd: SERVER_DIRECTORY,
       env: {
         HOST: '127.0.0.1',
