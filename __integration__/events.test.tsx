@@ -71,6 +71,15 @@ describe('Stage picker', () => {
     expect(await screen.findByText('Can’t check for new assignments')).toBeOnTheScreen();
   });
 
+  test('RACB reaches the clearance of a stage without opening its map', async () => {
+    await renderApp({ role: 'RACB' });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Request a release' }));
+    fireEvent.press(screen.getByRole('button', { name: 'SS1 Forest' }));
+
+    expect(await screen.findByRole('button', { name: 'Request release' })).toBeOnTheScreen();
+  });
+
   test('a Critical incident removes "Cleared" from a cleared stage', async () => {
     const stage = buildStage({ status: 'cleared' });
     const { emitMessage } = await renderApp({ stages: [stage] });

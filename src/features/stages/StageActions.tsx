@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { Row, RowGroup, Sheet, StageNumberTile, StageStatusChip } from '../../components/ui';
-import { formatStageTitle } from '../../helpers/labels';
+import { Row, RowGroup } from '../../components/ui';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import type { Stage } from '../../services/api/types';
+import { StageChoiceSheet } from '../board/StageChoiceSheet';
 
 type Props = { stages: Stage[] };
 
@@ -15,11 +15,6 @@ export function StageActions({ stages }: Props): ReactElement | null {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const clearanceTitle = role === 'RACB' ? 'Request a release' : 'Clearance';
   if (stages.length === 0 && role !== 'HQ') return null;
-
-  function openClearance(stageId: string): void {
-    setIsSheetVisible(false);
-    navigation.navigate('Clearance', { stageId });
-  }
 
   return (
     <>
@@ -36,26 +31,12 @@ export function StageActions({ stages }: Props): ReactElement | null {
           <Row icon="flag-outline" title={clearanceTitle} onPress={() => setIsSheetVisible(true)} />
         )}
       </RowGroup>
-      <Sheet
-        isVisible={isSheetVisible}
+      <StageChoiceSheet
         title={clearanceTitle}
-        subtitle="Which stage?"
+        stages={isSheetVisible ? stages : null}
+        onSelect={({ id }) => navigation.navigate('Clearance', { stageId: id })}
         onClose={() => setIsSheetVisible(false)}
-      >
-        <RowGroup>
-          {stages.map((stage) => (
-            <Row
-              key={stage.id}
-              leading={<StageNumberTile number={stage.number} />}
-              title={stage.name}
-              isTitleBold
-              aria-label={formatStageTitle(stage)}
-              trailing={<StageStatusChip stage={stage} />}
-              onPress={() => openClearance(stage.id)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      />
     </>
   );
 }
