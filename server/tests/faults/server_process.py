@@ -2,7 +2,6 @@
 
 import os
 import signal
-import socket
 import subprocess
 import sys
 from contextlib import ExitStack, suppress
@@ -10,16 +9,12 @@ from contextlib import ExitStack, suppress
 import httpx
 from websockets.sync.client import connect
 
+from benchmarks.support.server import find_free_port
 from tests.threaded_server import receive_message
 from tests.waiting import TIMEOUT_S, wait_until
 
 # The listener's own application name has this prefix too.
 APPLICATION_NAME = "stagewatch"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        return probe.getsockname()[1]
 
 
 def build_environment(settings, smtp_port):
