@@ -6,7 +6,7 @@ from itertools import chain, groupby, pairwise
 
 from stagewatch.stages.geometry import (
     DISTANCE_DECIMALS,
-    Coordinate,
+    LatLng,
     RoutePoint,
     get_route_length,
     measure_cumulative_distances,
@@ -60,7 +60,7 @@ def _join_if_contiguous(tracks: list[Track]) -> list[Track]:
     return [Track(tracks[0].name, [segment for track in tracks for segment in track.segments])]
 
 
-def _measure_max_gap(segments: Sequence[Sequence[Coordinate]]) -> float:
+def _measure_max_gap(segments: Sequence[Sequence[LatLng]]) -> float:
     return max(
         (
             measure_distance(previous[-1], following[0])
@@ -70,16 +70,21 @@ def _measure_max_gap(segments: Sequence[Sequence[Coordinate]]) -> float:
     )
 
 
+def _build_route_point(coordinate: LatLng, distance_m: float) -> RoutePoint:
+    lat, lng = coordinate
+    return RoutePoint(
+        lat=round(lat, COORDINATE_DECIMALS),
+        lng=round(lng, COORDINATE_DECIMALS),
+        distance_m=round(distance_m, DISTANCE_DECIMALS),
+    )
+
+
 def _build_route(track: Track) -> ImportedRoute:
     # `groupby` drops the repeated points that a stationary recorder writes.
     coordinates = [coordinate for coordinate, _ in groupby(chain(*track.segments))]
     distances_m = measure_cumulative_distances(coordinates)
     route_points = [
-        RoutePoint(
-            lat=round(coordinates[index].lat, COORDINATE_DECIMALS),
-            lng=round(coordinates[index].lng, COORDINATE_DECIMALS),
-            distance_m=round(distances_m[index], DISTANCE_DECIMALS),
-        )
+        _build_route_point(coordinates[index], distances_m[index])
         for index in select_point_indices(coordinates, distances_m)
     ]
     return ImportedRoute(

@@ -8,7 +8,7 @@ from enum import StrEnum
 
 from lxml import etree
 
-from stagewatch.stages.geometry import Coordinate
+from stagewatch.stages.geometry import LatLng
 
 MAX_GPX_POINT_COUNT = 200_000
 
@@ -40,7 +40,7 @@ class Track:
     """A `trk` or `rte` element. No segment is empty."""
 
     name: str = ""
-    segments: list[list[Coordinate]] = field(default_factory=list)
+    segments: list[list[LatLng]] = field(default_factory=list)
 
 
 @dataclass
@@ -88,7 +88,7 @@ class _GpxParserTarget:
         # Positive inside an element whose children are ignored: a point, metadata or extensions.
         self._skipped_depth = 0
         self._track = Track()
-        self._segment: list[Coordinate] = []
+        self._segment: list[LatLng] = []
         self._text_parts: list[str] | None = None
         self._point_count = 0
 
@@ -173,9 +173,9 @@ def _check_root_name(name: str) -> None:
         raise GpxError(GpxErrorCause.NOT_GPX, "The root element is not gpx")
 
 
-def _parse_coordinate(attributes: Mapping[str, str]) -> Coordinate:
+def _parse_coordinate(attributes: Mapping[str, str]) -> LatLng:
     lat, lng = float(attributes["lat"]), float(attributes["lon"])
     # NaN fails both comparisons.
     if not (-90 <= lat <= 90 and -180 <= lng <= 180):
         raise ValueError(f"lat {lat}, lon {lng} is out of range")
-    return Coordinate(lat, lng)
+    return lat, lng

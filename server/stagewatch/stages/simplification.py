@@ -13,7 +13,7 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
-from stagewatch.stages.geometry import EARTH_RADIUS_M, Coordinate
+from stagewatch.stages.geometry import EARTH_RADIUS_M, LatLng
 
 MAX_ROUTE_POINT_COUNT = 2_000
 # Far below GPS error, so a closer fit would only enlarge the download.
@@ -30,7 +30,7 @@ class _Span(NamedTuple):
 
 
 def select_point_indices(
-    coordinates: Sequence[Coordinate],
+    coordinates: Sequence[LatLng],
     distances_m: Sequence[float],
     max_point_count: int = MAX_ROUTE_POINT_COUNT,
 ) -> list[int]:
@@ -62,7 +62,7 @@ def select_point_indices(
     return sorted(indices)
 
 
-def _project_to_plane(coordinates: Sequence[Coordinate]) -> NDArray[np.complex128]:
+def _project_to_plane(coordinates: Sequence[LatLng]) -> NDArray[np.complex128]:
     """Return equirectangular positions in metres: east is the real part, north the imaginary."""
     degrees = np.fromiter(chain.from_iterable(coordinates), dtype=np.float64)
     lat, lng = np.radians(degrees).reshape(-1, 2).T
