@@ -14,6 +14,7 @@ export const queryKeys = {
   incidentDetail: (eventId: string, incidentId: string) =>
     ['event', eventId, 'incidentDetail', incidentId] as const,
   clearance: (eventId: string) => ['event', eventId, 'clearance'] as const,
+  crew: (eventId: string) => ['event', eventId, 'crew'] as const,
   members: (eventId: string) => ['event', eventId, 'members'] as const,
   invites: (eventId: string) => ['event', eventId, 'invites'] as const,
 };

@@ -34,7 +34,7 @@ const REPORTING_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
 
 export function RootStack(): ReactElement {
   const { user } = useSession();
-  const hasOpenEvent = useOptionalOpenEvent() !== null;
+  const openEvent = useOptionalOpenEvent();
   const { closeEvent } = useEventNavigation();
 
   return (
@@ -49,7 +49,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="ReportQueue" component={ReportQueueScreen} />
         </>
       )}
-      {user?.displayName && hasOpenEvent && (
+      {user?.displayName && openEvent && (
         <>
           <Stack.Screen
             name="EventTabs"
@@ -75,6 +75,10 @@ export function RootStack(): ReactElement {
             options={{ animation: 'fade' }}
           />
           <Stack.Screen name="Clearance" component={ClearanceScreen} />
+        </>
+      )}
+      {user?.displayName && openEvent?.role === 'HQ' && (
+        <>
           <Stack.Screen name="EventSetup" component={EventSetupScreen} />
           <Stack.Screen name="EditEvent" component={EditEventScreen} />
           <Stack.Screen name="StageForm" component={StageFormScreen} />

@@ -28,10 +28,12 @@ export type RootStackParamList = {
   IncidentDetail: { incidentId: string };
   IncidentPhoto: { incidentId: string };
   Clearance: { stageId: string };
+
+  // Available to the HQ of the open event.
   EventSetup: undefined;
   EditEvent: undefined;
-  /** Without `stageId` the form adds a stage. */
-  StageForm: { stageId?: string };
+  /** Without `stageId` the form adds a stage. With `isAnotherRun` it copies that stage's route. */
+  StageForm: { stageId?: string; isAnotherRun?: boolean };
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,7 +1,23 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { PageHeader } from '../components/ui';
+import { EventForm } from '../features/setup/EventForm';
+import { buildNewEventValues } from '../features/setup/eventFormValues';
+import { getPhoneTimezone } from '../features/setup/timezones';
+import { useEventNavigation } from '../hooks/events/useEventNavigation';
+import { useCreateEvent } from '../hooks/events/useSaveEvent';
 
 export function CreateEventScreen(): ReactElement {
-  return <PageHeader title="CreateEvent" />;
+  const [defaultValues] = useState(() => buildNewEventValues(Date.now(), getPhoneTimezone()));
+  const { openEvent } = useEventNavigation();
+
+  return (
+    <EventForm
+      title="New event"
+      subtitle="You’ll be its HQ. Stages and crew come next."
+      submitLabel="Create event"
+      defaultValues={defaultValues}
+      saveEvent={useCreateEvent().mutateAsync}
+      onSaved={({ id }) => openEvent(id)}
+    />
+  );
 }

@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { PageHeader } from '../components/ui';
+import { EventForm } from '../features/setup/EventForm';
+import { toEventFormValues } from '../features/setup/eventFormValues';
+import { useOpenEvent } from '../hooks/events/useOpenEvent';
+import { useUpdateEvent } from '../hooks/events/useSaveEvent';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 
 export function EditEventScreen(): ReactElement {
-  return <PageHeader title="EditEvent" />;
+  const event = useOpenEvent();
+
+  return (
+    <EventForm
+      title="Event details"
+      subtitle="Changes reach every crew straight away."
+      submitLabel="Save changes"
+      defaultValues={toEventFormValues(event)}
+      saveEvent={useUpdateEvent(event.id).mutateAsync}
+      onSaved={useCloseScreen()}
+    />
+  );
 }
