@@ -19,13 +19,14 @@ export const queryKeys = {
   invites: (eventId: string) => ['event', eventId, 'invites'] as const,
 };
 
-/** Invite codes and email addresses stay in memory. Routes have their own storage keys. */
-const PERSISTED_EVENT_RESOURCES: unknown[] = ['stages', 'incidents', 'clearance'];
-
-export function isPersistedKey([root, , resource]: QueryKey): boolean {
-  return root === 'events' || (root === 'event' && PERSISTED_EVENT_RESOURCES.includes(resource));
+/** Returns the part of a key that names its data, such as "events" or "stages". */
+export function getResourceName([root, , resource]: QueryKey): string {
+  return String(root === 'event' ? resource : root);
 }
 
-export function isRouteKey([root, , resource]: QueryKey): boolean {
-  return root === 'event' && resource === 'route';
+/** Invite codes and email addresses stay in memory. Routes have their own storage keys. */
+const PERSISTED_RESOURCES = ['events', 'stages', 'incidents', 'clearance'];
+
+export function isPersistedKey(queryKey: QueryKey): boolean {
+  return PERSISTED_RESOURCES.includes(getResourceName(queryKey));
 }

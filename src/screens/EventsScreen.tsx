@@ -50,7 +50,7 @@ export function EventsScreen({ navigation }: StackScreenProps<'Events'>): ReactE
         <Banner
           tone="success"
           title={`You joined ${joinedEvent.name}`}
-          message="Open it while you have signal to save its routes on this phone."
+          message="Open it to see its stages."
           onDismiss={() => setJoinedEvent(null)}
         />
       )}

@@ -60,7 +60,7 @@
 
   <h2>Before the stage</h2>
   <ol>
-    <li><p><b>Join while you have signal</b>Enter your organiser’s invite code and open the event. The routes then stay on your phone.</p></li>
+    <li><p><b>Join while you have signal</b>Enter your organiser’s invite code. The routes then download and stay on your phone.</p></li>
     <li><p><b>Test the alert</b>It’s in Settings. Turn the volume up until you can hear it over an engine.</p></li>
     <li><p><b>Open your stage and leave it open</b>Allow precise location and notifications. Alerts then work with the screen locked. Bring a charger.</p></li>
   </ol>

@@ -65,6 +65,12 @@ describe('a cold start', () => {
 });
 
 describe('stored data', () => {
+  it('includes the routes of a joined event that was never opened', async () => {
+    const core = await startCore(createServedDevice(buildEvent({ endDate: '2999-01-01' })));
+    await core.queryClient.prefetchQuery(core.queries.events());
+    expect(await readStoredText()).toContain('routePoints');
+  });
+
   it('never includes the token', async () => {
     await connectAs('CC', STAGE_ID);
     expect(await readStoredText()).not.toContain('token-1');

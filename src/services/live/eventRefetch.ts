@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { isRouteKey, queryKeys } from '../../lib/queryKeys';
+import { getResourceName, queryKeys } from '../../lib/queryKeys';
 import type { MemberEvent } from '../api/types';
 import type { Queries, QueryDefinition } from '../cache/queries';
 
@@ -36,7 +36,7 @@ export async function refetchScope(
   void queryClient.invalidateQueries({
     queryKey: queryKeys.event(scope.event.id),
     fetchStatus: 'idle',
-    predicate: ({ queryKey }) => !isRouteKey(queryKey),
+    predicate: ({ queryKey }) => getResourceName(queryKey) !== 'route',
   });
   await Promise.all(requests);
 }
