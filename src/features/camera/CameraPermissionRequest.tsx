@@ -9,8 +9,14 @@ type Props = { onClose: () => void };
 
 /** Explains the permission before the system prompt, and what is left to do after a refusal. */
 export function CameraPermissionRequest({ onClose }: Props): ReactElement {
-  const { openSystemSettings } = useServices().device;
-  const { camera, requestPermission } = usePermissions();
+  const { device, permissions } = useServices();
+  const { camera } = usePermissions();
+
+  async function showSystemPrompt() {
+    await permissions.request('camera');
+    // After a first refusal on Android the state stays `undetermined`.
+    if (permissions.store.getState().camera === 'undetermined') onClose();
+  }
 
   if (camera === 'denied') {
     return (
@@ -23,7 +29,7 @@ export function CameraPermissionRequest({ onClose }: Props): ReactElement {
           title="The camera isn’t allowed"
           message="Your report doesn’t need a photo. To add one, allow the camera in your phone’s settings."
         >
-          <Button label="Open settings" variant="secondary" onPress={openSystemSettings} />
+          <Button label="Open settings" variant="secondary" onPress={device.openSystemSettings} />
         </EmptyState>
       </Screen>
     );
@@ -34,7 +40,7 @@ export function CameraPermissionRequest({ onClose }: Props): ReactElement {
       <PermissionSheet
         permission="camera"
         isVisible
-        onContinue={() => void requestPermission('camera')}
+        onContinue={showSystemPrompt}
         onClose={onClose}
       />
     </CameraLayout>
