@@ -100,6 +100,24 @@ test('Medical sees another stage’s incident only once assigned', async ({ rall
   await expect(getButton(phone, /^Spectators/)).toHaveCount(0);
 });
 
+test('dragging the map ends following until it is recentred', async ({ rally, openPhone }) => {
+  const phone = await openPhone({ rally, role: '000', stage: rally.stage, km: 3 });
+  await expect(phone.page.getByLabel('3.0 km from the start')).toBeVisible();
+  await phone.driveTo(3.1);
+  await expect(getButton(phone, 'Show the whole stage')).toBeVisible();
+  const marker = phone.page.getByRole('img', { name: 'Your position' });
+  const followedBox = await marker.boundingBox();
+
+  await phone.page.mouse.move(60, 350);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(160, 450, { steps: 5 });
+  await phone.page.mouse.up();
+  expect(await marker.boundingBox()).not.toEqual(followedBox);
+
+  await getButton(phone, 'Follow my position').click();
+  await expect.poll(() => marker.boundingBox()).toEqual(followedBox);
+});
+
 test('Report works while a first-run hint is open', async ({ rally, openPhone }) => {
   const preferences = { hasSeenHints: false };
   const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 3, preferences });
@@ -111,6 +129,17 @@ test('Report works while a first-run hint is open', async ({ rally, openPhone })
 
   await expect.poll(() => rally.fetchIncidents()).toMatchObject([{ distanceFromStartM: 3000 }]);
   await expect(phone.page.getByText('Report in two taps')).toBeHidden();
+});
+
+test('skipped hints are stored as seen', async ({ rally, openPhone }) => {
+  const preferences = { hasSeenHints: false };
+  const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 3, preferences });
+
+  await getButton(phone, 'Skip').click();
+
+  await expect(phone.page.getByText('Report in two taps')).toBeHidden();
+  const stored = await phone.page.evaluate(() => JSON.parse(localStorage.preferences));
+  expect(stored.state.hasSeenHints).toBe(true);
 });
 
 test('an alert ends the first-run hints', async ({ rally, openPhone }) => {

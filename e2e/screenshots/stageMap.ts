@@ -101,8 +101,16 @@ test('a cleared stage', async ({ rally, openPhone }) => {
 
   await phone.setSignal(true);
   await rally.fileIncident({ km: null, severity: 3, type: 'crash' });
-  await expect(phone.page.getByText('Cars may be running')).toBeVisible();
+  await expect(phone.page.getByRole('alert').getByText('Cars may be running')).toBeVisible();
   await phone.capture('not-clear', PHONE_SIZES);
+});
+
+test('a removed stage', async ({ rally, openPhone }) => {
+  const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 2 });
+  await expect(phone.page.getByLabel('2.0 km from the start')).toBeVisible();
+  await rally.hq.api.DELETE('/stages/{stageId}', { params: { path: { stageId: rally.stage.id } } });
+  await expect(phone.page.getByText('HQ removed this stage')).toBeVisible();
+  await phone.capture('removed');
 });
 
 test('the incident list', async ({ rally, openPhone }) => {

@@ -7,6 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { usePreferences } from '../../hooks/device/usePreferences';
 import { useTracker } from '../../hooks/tracking/useTracker';
 import { colors } from '../../theme';
+import { usePendingRelease } from '../clearance/usePendingRelease';
 import { HintOverlay, ReportActionContext } from './HintOverlay';
 
 /** Lets the screen's entry transition finish, because the tour measures its targets only once. */
@@ -39,7 +40,7 @@ function NoStepNumber(): null {
   return null;
 }
 
-/** An alert, driving off, or another screen such as the report form ends the tour. */
+/** An alert, a release, driving off, or another screen such as the report form ends the tour. */
 function TourController({ isEnabled }: Pick<Props, 'isEnabled'>): null {
   const { alerter } = useServices();
   const { start, stop, visible } = useCopilot();
@@ -47,7 +48,8 @@ function TourController({ isEnabled }: Pick<Props, 'isEnabled'>): null {
   const isFocused = useIsScreenFocused();
   const isMoving = useTracker(({ movement }) => movement?.isMoving ?? false);
   const [hasAlerted, setHasAlerted] = useState(false);
-  const isAllowed = isEnabled && isFocused && !isMoving && !hasAlerted;
+  const hasRelease = usePendingRelease() !== null;
+  const isAllowed = isEnabled && isFocused && !isMoving && !hasAlerted && !hasRelease;
 
   useEffect(() => alerter.onAlert(() => setHasAlerted(true)), [alerter]);
 

@@ -12,7 +12,7 @@ export const HINTS = {
   hazards: {
     order: 3,
     title: 'What lies ahead',
-    text: 'Each marker on this bar is an incident. Your phone sounds and vibrates as you approach a hazard.',
+    text: 'This bar marks each incident. Near a hazard, your phone sounds and vibrates.',
   },
 };
 

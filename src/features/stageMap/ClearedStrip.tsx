@@ -1,51 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, Text } from '../../components/ui';
-import { formatCount } from '../../helpers/format';
-import type { Stage } from '../../services/api/types';
-import { colors, radius, spacing, tones } from '../../theme';
+import { Icon, Text } from '../../components/ui';
+import { CLEARED_STATE_TEXTS, type ClearedState } from '../../helpers/clearedStage';
+import { colors, radius, spacing } from '../../theme';
 
-type Props = { stage: Stage; isConnected: boolean };
+const APPEARANCES = {
+  confirmed: { icon: 'flag', color: colors.onPanel.success, background: colors.panelRaised },
+  unconfirmed: {
+    icon: 'help-circle',
+    color: colors.onPanel.warning,
+    background: colors.panelRaised,
+  },
+  blocked: { icon: 'warning', color: colors.textInverse, background: colors.danger },
+} as const;
 
-type Appearance = { text: string; icon: IconName; iconColor: string; tone: 'panel' | 'critical' };
-
-/** A Critical incident can arrive unnoticed while offline, so only a live connection says "may". */
-function getAppearance({ stage, isConnected }: Props): Appearance {
-  if (stage.blockingIncidentCount > 0) {
-    const incidents = formatCount(stage.blockingIncidentCount, 'Critical incident');
-    return {
-      text: `Not clear: ${incidents}. Cars may be running.`,
-      icon: 'warning',
-      iconColor: colors.textInverse,
-      tone: 'critical',
-    };
-  }
-  if (!isConnected) {
-    return {
-      text: 'Can’t confirm the stage is still cleared. Stay off the road.',
-      icon: 'help-circle',
-      iconColor: colors.onPanel.warning,
-      tone: 'panel',
-    };
-  }
-  return {
-    text: 'Cleared: cars may start. Stay off the road.',
-    icon: 'flag',
-    iconColor: colors.onPanel.success,
-    tone: 'panel',
-  };
-}
+type Props = { state: ClearedState };
 
 /** Explains what a cleared stage means for the people on it. */
-export function ClearedStrip(props: Props): ReactElement {
-  const { text, icon, iconColor, tone } = getAppearance(props);
+export function ClearedStrip({ state }: Props): ReactElement {
+  const { icon, color, background } = APPEARANCES[state];
 
   return (
-    <View role="alert" style={[styles.strip, { backgroundColor: tones[tone].background }]}>
-      <Icon name={icon} size={18} color={iconColor} />
+    <View role="alert" style={[styles.strip, { backgroundColor: background }]}>
+      <Icon name={icon} color={color} />
       <Text variant="label" tone="inverse" isBold maxFontSizeMultiplier={1.3} style={styles.text}>
-        {text}
+        {CLEARED_STATE_TEXTS[state]}
       </Text>
     </View>
   );

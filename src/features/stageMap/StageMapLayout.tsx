@@ -66,7 +66,9 @@ export function StageMapLayout(props: Props): ReactElement {
             onLayout={({ nativeEvent }) => setUncoveredHeight(nativeEvent.layout.height)}
             style={styles.uncovered}
           >
-            {uncoveredHeight >= touchTarget.standard && mapButton}
+            {uncoveredHeight >= touchTarget.standard + spacing.md && (
+              <View style={styles.mapButton}>{mapButton}</View>
+            )}
           </View>
         )}
       </View>
@@ -95,9 +97,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    paddingRight: spacing.gutter,
     pointerEvents: 'box-none',
   },
+  mapButton: { marginRight: spacing.gutter, marginBottom: spacing.md },
   actions: {
     position: 'absolute',
     right: 0,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConnectionChip, getStageStatusChip, PanelHeader } from '../../components/ui';
+import { getClearedState } from '../../helpers/clearedStage';
 import { formatLength, joinDetails } from '../../helpers/format';
 import { formatStageTitle } from '../../helpers/labels';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
@@ -14,12 +15,15 @@ type Props = { stage: Stage; incidents: Incident[]; hasLocation: boolean; onBack
 
 export function StagePanel({ stage, incidents, hasLocation, onBack }: Props): ReactElement {
   const connectionStatus = useConnectionStatus();
+  const isConnected = connectionStatus === 'connected';
+  const clearedState = getClearedState(stage, isConnected);
+  const statusLabel = getStageStatusChip(stage, isConnected).label;
 
   return (
     <PanelHeader
       isCompact
       title={formatStageTitle(stage)}
-      subtitle={joinDetails(getStageStatusChip(stage).label, formatLength(stage.lengthM))}
+      subtitle={joinDetails(statusLabel, formatLength(stage.lengthM))}
       trailing={<ConnectionChip status={connectionStatus} isOnPanel />}
       onBack={onBack}
     >
@@ -33,9 +37,7 @@ export function StagePanel({ stage, incidents, hasLocation, onBack }: Props): Re
           </HintTarget>
         </>
       )}
-      {stage.status === 'cleared' && (
-        <ClearedStrip stage={stage} isConnected={connectionStatus === 'connected'} />
-      )}
+      {clearedState && <ClearedStrip state={clearedState} />}
     </PanelHeader>
   );
 }
