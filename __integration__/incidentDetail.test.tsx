@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildIncident, RECORD_TIME } from './support/factories';
+import { buildIncident, buildIncidentDetail, RECORD_TIME } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
 import { advanceTime, renderApp } from './support/renderApp';
 
@@ -49,6 +49,19 @@ test('marking an incident seen is retried after a failure', async () => {
   await advanceTime(5000);
 
   expect(device.server.getRequests(MARK_SEEN_ROUTE)).toHaveLength(2);
+});
+
+test('the history includes a change that overtakes its first fetch', async () => {
+  const seenEntry = { id: 'entry-2', action: 'seen', actorRole: 'HQ', occurredAt: RECORD_TIME };
+  const getDetail = jest
+    .fn(async () => buildIncidentDetail({ version: 2, history: [seenEntry] }))
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 500, buildIncidentDetail())));
+  await openIncident('HQ', { seenAt: null }, { beforeOpen: ({ server }) => server.setRoute('GET /incidents/:incidentId', getDetail) });
+
+  await advanceTime(1000);
+  await advanceTime(100);
+
+  expect(screen.getByText('Seen by HQ')).toBeOnTheScreen();
 });
 
 test('the response to Resolve updates the screen without a live message', async () => {

@@ -128,6 +128,25 @@ test('each of two overlapping pins can be opened', async ({ rally, openPhone }) 
   await expect(page.getByText('Bumper on the racing line')).toBeVisible();
 });
 
+test('a pinch separates pins that overlap', async ({ rally, openPhone }) => {
+  await rally.fileIncident({ km: 5 });
+  await rally.fileIncident({ km: 5.6 });
+  const { page } = await openPhone({ rally, role: 'HQ' });
+  await expect(getButton(page, 'SS1')).toBeVisible();
+  const { x, y } = await getCenter(getButton(page, /and 1 other$/));
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (type: 'touchStart' | 'touchMove', radius: number) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-radius, radius].map((offset, id) => ({ id, x: x + offset, y })),
+    });
+
+  await sendTouches('touchStart', 28);
+  for (let radius = 30; radius <= 150; radius += 10) await sendTouches('touchMove', radius);
+
+  await expect(page.getByTestId('pin-unresolved')).toHaveCount(2);
+});
+
 test('a drag that starts on a pin pans the map until it is reset', async ({ rally, openPhone }) => {
   await rally.fileIncident();
   const { page } = await openPhone({ rally, role: 'HQ', size: 'tablet' });

@@ -55,7 +55,11 @@ export function BoardMap({ board, edgeInsets }: Props): ReactElement {
         routeMarkers="label"
         pins={pins}
         camera={{ mode: freeCamera ? 'free' : 'fitRoutes' }}
-        edgeInsets={{ ...edgeInsets, right: edgeInsets.right + CONTROLS_WIDTH_DP }}
+        edgeInsets={{
+          ...edgeInsets,
+          left: edgeInsets.left + spacing.gutter,
+          right: edgeInsets.right + CONTROLS_WIDTH_DP,
+        }}
         onUserMove={() => setFreeCamera({ stageId: filters.stageId })}
         onPinPress={pinChoice.handlePinPress}
         onRoutePress={handleRoutePress}

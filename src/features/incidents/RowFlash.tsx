@@ -7,7 +7,7 @@ type Props = { color: string };
 
 /** Three flashes in this time stay well below the three per second that can cause seizures. */
 const FLASH_DURATION_MS = 2400;
-const PEAK_OPACITY = 0.35;
+const PEAK_OPACITY = 0.25;
 
 /** Tints the row behind its content. With reduced motion the tint fades once. */
 export function RowFlash({ color }: Props): ReactElement {

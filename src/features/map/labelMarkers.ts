@@ -18,12 +18,12 @@ const CHARACTER_WIDTH_DP = 8;
 const NARROW_CHARACTERS = /[ ·1irt]/g;
 const LABEL_PADDING_DP = 20;
 const PIN_CLEARANCE_DP = PIN_SIZE_DP / 2 + 3;
-/** Left, right, below, above. */
+/** Below and above come first, because a wide label beside its point can leave the view. */
 const DIRECTIONS = [
-  [-1, 0],
-  [1, 0],
   [0, 1],
   [0, -1],
+  [1, 0],
+  [-1, 0],
 ] as const;
 
 export function listEndpointLabels(routes: MapRoute[]): Label[] {
@@ -51,10 +51,10 @@ export function layOutLabels(labels: Label[], obstacles: MapMarker[], zoom: numb
   const scale = getScale(zoom);
   const markers: LabelMarker[] = [];
   for (const label of mergeLabels(labels, scale)) {
-    const candidates = listCandidates(label);
-    const clearOfLabels = candidates.filter((marker) => !hasCollision(marker, markers, scale));
-    const clearOfAll = clearOfLabels.find((marker) => !hasCollision(marker, obstacles, scale));
-    const marker = clearOfAll ?? clearOfLabels[0];
+    const marker = listCandidates(label).find(
+      (candidate) =>
+        !hasCollision(candidate, markers, scale) && !hasCollision(candidate, obstacles, scale),
+    );
     // A label without a free position appears at a higher zoom.
     if (marker) markers.push(marker);
   }

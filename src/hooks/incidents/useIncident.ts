@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Incident, IncidentDetail } from '../../services/api/types';
 import { useIncidentDetail } from './useIncidentDetail';
@@ -17,6 +18,14 @@ export function useIncident(incidentId: string): IncidentResult {
   const listQuery = useIncidents();
   const detail = detailQuery.data;
   const listed = listQuery.data?.find(({ id }) => id === incidentId);
+
+  // A change that arrives during the first fetch finds no cached detail to invalidate.
+  const { refetch } = detailQuery;
+  const isDetailOutdated = detail && listed ? detail.version < listed.version : false;
+  useEffect(() => {
+    if (isDetailOutdated) void refetch({ cancelRefetch: false });
+  }, [isDetailOutdated, refetch]);
+
   return {
     incident: detail && (!listed || detail.version > listed.version) ? detail : listed,
     detailQuery,

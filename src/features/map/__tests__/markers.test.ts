@@ -62,12 +62,12 @@ describe('layOutMarkers', () => {
     ]);
   });
 
-  test('a km marker never collides with another marker', () => {
+  test('a km marker or label never collides with another marker', () => {
     fc.assert(
       fc.property(pinsArbitrary, zoomArbitrary, (pins, zoom) => {
         const markers = layOutMarkers([route], 'distance', pins, zoom);
         return markers
-          .filter(({ kind }) => kind === 'distance')
+          .filter(({ kind }) => kind !== 'pin')
           .every(
             (marker) =>
               !hasCollision(
