@@ -55,8 +55,14 @@ test('the history includes a change that overtakes its first fetch', async () =>
   const seenEntry = { id: 'entry-2', action: 'seen', actorRole: 'HQ', occurredAt: RECORD_TIME };
   const getDetail = jest
     .fn(async () => buildIncidentDetail({ version: 2, history: [seenEntry] }))
-    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 500, buildIncidentDetail())));
-  await openIncident('HQ', { seenAt: null }, { beforeOpen: ({ server }) => server.setRoute('GET /incidents/:incidentId', getDetail) });
+    .mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 500, buildIncidentDetail())),
+    );
+  await openIncident(
+    'HQ',
+    { seenAt: null },
+    { beforeOpen: ({ server }) => server.setRoute('GET /incidents/:incidentId', getDetail) },
+  );
 
   await advanceTime(1000);
   await advanceTime(100);

@@ -3,7 +3,7 @@ import { G, Path } from 'react-native-svg';
 
 import type { MapRoute } from '../../services/device';
 import { colors } from '../../theme';
-import { getWorldBounds, type Size } from './mercator';
+import { getWorldBounds, toWorldPoint, type Size } from './mercator';
 import { buildRoutePath } from './routePath';
 import { CASING_DP, getRouteColor, getRouteWidth } from './routeStyle';
 import { isInView, toScreenPoint, type Viewport } from './viewport';
@@ -14,13 +14,14 @@ type Props = { route: MapRoute; viewport: Viewport; size: Size };
 export function RouteLine({ route, viewport, size }: Props): ReactElement | null {
   const { routePoints, isMuted } = route;
   const bounds = useMemo(() => getWorldBounds(routePoints), [routePoints]);
+  const worldPoints = useMemo(() => routePoints.map(toWorldPoint), [routePoints]);
   const width = getRouteWidth(viewport.zoom);
   const isVisible = bounds !== null && isInView(bounds, viewport, size, width + CASING_DP);
   const pathZoom = Math.ceil(viewport.zoom);
   const path = useMemo(
     () =>
-      isVisible ? buildRoutePath(routePoints, { x: bounds.minX, y: bounds.minY }, pathZoom) : '',
-    [isVisible, routePoints, bounds, pathZoom],
+      isVisible ? buildRoutePath(worldPoints, { x: bounds.minX, y: bounds.minY }, pathZoom) : '',
+    [isVisible, worldPoints, bounds, pathZoom],
   );
   if (!isVisible) return null;
 

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { RoutePoint } from '../../services/api/types';
 import { colors } from '../../theme';
-import { getScale, getWorldBounds, type Size } from './mercator';
+import { getScale, getWorldBounds, toWorldPoint, type Size } from './mercator';
 import { buildRoutePath } from './routePath';
 import { NO_INSETS } from './useCameraViewport';
 import { fitViewport } from './viewport';
@@ -25,7 +25,7 @@ function buildThumbnailPath(routePoints: RoutePoint[], size: Size): string | nul
   const { center, zoom } = fitViewport(bounds, size, NO_INSETS, STROKE_WIDTH_DP);
   const scale = getScale(zoom);
   const origin = { x: center.x - size.width / 2 / scale, y: center.y - size.height / 2 / scale };
-  return buildRoutePath(routePoints, origin, zoom);
+  return buildRoutePath(routePoints.map(toWorldPoint), origin, zoom);
 }
 
 export function RouteThumbnail({

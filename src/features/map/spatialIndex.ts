@@ -6,11 +6,14 @@ export type SpatialIndex<Item> = {
   findNearest: (point: Point) => Item | undefined;
 };
 
+/** More cells than span the world at the highest zoom, and small enough for an exact key. */
+const MAX_CELLS_PER_AXIS = 2 ** 26;
+
 /** Creates a grid hash whose lookups take constant time while its items do not overlap. */
 export function createSpatialIndex<Item>(radius: number): SpatialIndex<Item> {
-  const cells = new Map<string, { point: Point; item: Item }[]>();
-  const getCellKey = (x: number, y: number): string =>
-    `${Math.floor(x / radius)}:${Math.floor(y / radius)}`;
+  const cells = new Map<number, { point: Point; item: Item }[]>();
+  const getCellKey = (x: number, y: number): number =>
+    Math.floor(x / radius) * MAX_CELLS_PER_AXIS + Math.floor(y / radius);
 
   return {
     addItem(point, item) {

@@ -100,14 +100,14 @@ describe('applyTouchMove', () => {
 });
 
 describe('buildRoutePath', () => {
-  const { routePoints } = buildMapRoute();
-  const origin = toWorldPoint(routePoints[0]);
+  const worldPoints = buildMapRoute().routePoints.map(toWorldPoint);
+  const [origin] = worldPoints;
 
   test('keeps every point that is far enough from the previous one', () => {
-    expect(buildRoutePath(routePoints, origin, 14).split('L')).toHaveLength(routePoints.length);
+    expect(buildRoutePath(worldPoints, origin, 14).split('L')).toHaveLength(worldPoints.length);
   });
 
   test('reduces a route smaller than a pixel to its ends', () => {
-    expect(buildRoutePath(routePoints, origin, 3)).toBe('M0.0 0.0L0.0 -0.8');
+    expect(buildRoutePath(worldPoints, origin, 3)).toBe('M0.0 0.0L0.0 -0.8');
   });
 });
