@@ -7,7 +7,7 @@ it. A step whose effect already holds changes nothing, which makes a retry safe.
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from stagewatch.clearance.models import (
     ClearanceOverrideRow,
@@ -16,7 +16,7 @@ from stagewatch.clearance.models import (
     RejectionReason,
 )
 from stagewatch.clearance.schemas import Clearance, ClearanceOverrideCreate
-from stagewatch.database import db
+from stagewatch.database import db, fetch_rows
 from stagewatch.errors import ApiError, ErrorCode
 from stagewatch.incidents.blocking import override_blocking_incidents
 from stagewatch.live.publisher import (
@@ -28,18 +28,21 @@ from stagewatch.stages.models import StageRow, StageStatus
 
 ACTIVE_STATES = (ClearanceState.REQUESTED, ClearanceState.APPROVED)
 
+SELECT_EVENT_REQUESTS = (
+    select(ClearanceRequestRow.__table__)
+    .where(ClearanceRequestRow.event_id == bindparam("event_id"))
+    .order_by(ClearanceRequestRow.requested_at, ClearanceRequestRow.id)
+)
+SELECT_EVENT_OVERRIDES = (
+    select(ClearanceOverrideRow.__table__)
+    .where(ClearanceOverrideRow.event_id == bindparam("event_id"))
+    .order_by(ClearanceOverrideRow.created_at, ClearanceOverrideRow.id)
+)
+
 
 def get_clearance(event_id: UUID) -> Clearance:
-    requests = db.session.scalars(
-        select(ClearanceRequestRow)
-        .where(ClearanceRequestRow.event_id == event_id)
-        .order_by(ClearanceRequestRow.requested_at, ClearanceRequestRow.id)
-    ).all()
-    overrides = db.session.scalars(
-        select(ClearanceOverrideRow)
-        .where(ClearanceOverrideRow.event_id == event_id)
-        .order_by(ClearanceOverrideRow.created_at, ClearanceOverrideRow.id)
-    ).all()
+    requests = fetch_rows(SELECT_EVENT_REQUESTS, event_id=event_id)
+    overrides = fetch_rows(SELECT_EVENT_OVERRIDES, event_id=event_id)
     return Clearance.model_validate({"requests": requests, "overrides": overrides})
 
 

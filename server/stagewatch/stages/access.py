@@ -12,15 +12,14 @@ from sqlalchemy import select
 from stagewatch.auth.sessions import Caller
 from stagewatch.database import db
 from stagewatch.errors import ApiError, ErrorCode
-from stagewatch.memberships.access import load_authorized_row
-from stagewatch.memberships.models import MembershipRow
+from stagewatch.memberships.access import Membership, load_authorized_row
 from stagewatch.memberships.roles import ALL_ROLES, Role
 from stagewatch.stages.models import StageRow
 
 
 def load_stage(
     caller: Caller, stage_id: UUID, roles: Set[Role] = ALL_ROLES, *, lock: bool = False
-) -> tuple[StageRow, MembershipRow]:
+) -> tuple[StageRow, Membership]:
     """Return a stage that is not deleted, and the caller's membership of its event."""
     stage, membership = load_authorized_row(caller, StageRow, stage_id, roles)
     if lock:

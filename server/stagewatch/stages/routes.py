@@ -1,8 +1,10 @@
 from collections.abc import Sequence
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
 from flask import Response, request
+from sqlalchemy import Row
 
 from stagewatch.api.parsing import MEGABYTE
 from stagewatch.api.routing import ApiBlueprint
@@ -19,7 +21,7 @@ blueprint = ApiBlueprint("stages", __name__)
 
 
 @blueprint.add_operation("GET", "/events/<uuid:event_id>/stages", response=list[schemas.Stage])
-def list_stages(caller: Caller, event_id: UUID) -> Sequence[StageRow]:
+def list_stages(caller: Caller, event_id: UUID) -> Sequence[Row[Any]]:
     require_membership(caller, event_id)
     return service.list_stages(event_id)
 

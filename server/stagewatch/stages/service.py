@@ -2,29 +2,32 @@
 
 from collections.abc import Sequence
 from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from stagewatch.clearance.service import reject_request_on_close
-from stagewatch.database import db
+from stagewatch.database import db, fetch_rows
 from stagewatch.errors import ApiError, ErrorCode
 from stagewatch.live.publisher import publish_stage, publish_stage_removal
 from stagewatch.stages.geometry import RoutePoint, get_route_length, reverse_route
 from stagewatch.stages.gpx_import import ImportedRoute, import_routes
 from stagewatch.stages.gpx_parser import GpxError
 from stagewatch.stages.models import STAGE_NUMBER_INDEX, StageRow, StageStatus
-from stagewatch.stages.schemas import RouteUpload, StageRoute, StageUpdate
+from stagewatch.stages.schemas import RouteUpload, Stage, StageRoute, StageUpdate
+
+SELECT_EVENT_STAGES = (
+    select(*(getattr(StageRow, name).label(name) for name in Stage.model_fields))
+    .where(StageRow.event_id == bindparam("event_id"), StageRow.deleted_at.is_(None))
+    .order_by(StageRow.number)
+)
 
 
-def list_stages(event_id: UUID) -> Sequence[StageRow]:
-    return db.session.scalars(
-        select(StageRow)
-        .where(StageRow.event_id == event_id, StageRow.deleted_at.is_(None))
-        .order_by(StageRow.number)
-    ).all()
+def list_stages(event_id: UUID) -> Sequence[Row[Any]]:
+    return fetch_rows(SELECT_EVENT_STAGES, event_id=event_id)
 
 
 def load_route(stage: StageRow) -> StageRoute:
