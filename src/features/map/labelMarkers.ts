@@ -18,13 +18,6 @@ const CHARACTER_WIDTH_DP = 8;
 const NARROW_CHARACTERS = /[ ·1irt]/g;
 const LABEL_PADDING_DP = 20;
 const PIN_CLEARANCE_DP = PIN_SIZE_DP / 2 + 3;
-/** Below and above come first, because a wide label beside its point can leave the view. */
-const DIRECTIONS = [
-  [0, 1],
-  [0, -1],
-  [1, 0],
-  [-1, 0],
-] as const;
 
 export function listEndpointLabels(routes: MapRoute[]): Label[] {
   return routes.flatMap(({ routePoints }): Label[] => {
@@ -99,13 +92,14 @@ function estimateWidth(text: string): number {
  */
 function listCandidates({ coordinate, ...label }: Label): LabelMarker[] {
   const width = estimateWidth(label.text);
-  const touching = { x: width / 2, y: LABEL_HEIGHT_DP / 2 };
-  const beyondPin = { x: touching.x + PIN_CLEARANCE_DP, y: touching.y + PIN_CLEARANCE_DP };
+  const edge = { x: width / 2, y: LABEL_HEIGHT_DP / 2 };
+  const pastPin = { x: edge.x + PIN_CLEARANCE_DP, y: edge.y + PIN_CLEARANCE_DP };
+  // The positions that are least likely to leave a fitted view come first.
   const offsets = [
     { x: 0, y: 0 },
-    ...[touching, beyondPin].flatMap((distance) =>
-      DIRECTIONS.map(([x, y]) => ({ x: x * distance.x, y: y * distance.y })),
-    ),
+    ...[edge.y, -edge.y].map((y) => ({ x: 0, y })),
+    ...[edge.x, -edge.x, pastPin.x, -pastPin.x].map((x) => ({ x, y: 0 })),
+    ...[-pastPin.y, pastPin.y].map((y) => ({ x: 0, y })),
   ];
   return offsets.map((offset) => ({
     ...label,
