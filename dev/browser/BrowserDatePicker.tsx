@@ -1,9 +1,9 @@
 import { type CSSProperties, type ReactElement, useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 
+import { formatWallClock, parseWallClock } from '../../src/helpers/wallClock';
 import type { DatePickerProps } from '../../src/services/device';
 import { colors, fonts, radius, spacing, typography } from '../../src/theme';
-import { formatWallClock, parseWallClock } from './wallClock';
 
 export function BrowserDatePicker(props: DatePickerProps): ReactElement {
   const { mode, value, minimumDate, timezone, onConfirm, onDismiss } = props;
