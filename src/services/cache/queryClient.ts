@@ -5,6 +5,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { Unsubscribe } from '../../lib/listeners';
 import { isPersistedKey } from '../../lib/queryKeys';
 import { type KeyValueStorage, logStorageError } from '../storage';
+import { serializeCache } from './serializeCache';
 
 /** The cache holds only copies of server data. Changing this value discards it on upgrade. */
 const CACHE_FORMAT_VERSION = '1';
@@ -26,7 +27,11 @@ export function persistQueryCache(
 ): { restored: Promise<void>; unsubscribe: Unsubscribe } {
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'queryCache',
+      serialize: serializeCache,
+    }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {

@@ -1,0 +1,20 @@
+import { buildIncident, EVENT_ID, STAGE_ID } from '../../../../__integration__/support/factories';
+import { queryKeys } from '../../../lib/queryKeys';
+import { MAX_STORED_INCIDENT_COUNT, serializeCache } from '../serializeCache';
+
+function storeIncidents(stageId, data) {
+  const queries = [{ queryKey: queryKeys.incidents(EVENT_ID, stageId), state: { data } }];
+  return JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries[0].state.data;
+}
+
+it('leaves out a resolved incident before an unresolved one when the list is too long', () => {
+  const resolved = Array(MAX_STORED_INCIDENT_COUNT).fill(buildIncident({ status: 'resolved' }));
+  const stored = storeIncidents(null, [...resolved, buildIncident()]);
+  expect(stored).toHaveLength(MAX_STORED_INCIDENT_COUNT);
+  expect(stored).toContainEqual(buildIncident());
+});
+
+it('stores only the own incidents of a stage in its list', () => {
+  const incidents = [buildIncident(), buildIncident({ stageId: 'stage-2' })];
+  expect(storeIncidents(STAGE_ID, incidents)).toEqual([buildIncident()]);
+});
