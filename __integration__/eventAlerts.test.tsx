@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildIncident, buildIncidentDetail, RECORD_TIME } from './support/factories';
+import { buildEvent, buildIncident, buildIncidentDetail, RECORD_TIME } from './support/factories';
 import { advanceTime, renderApp } from './support/renderApp';
 
 const buildCrewIncident = (overrides = {}) => buildIncident({ reporterId: 'user-2', ...overrides });
@@ -58,4 +58,11 @@ describe('Medical', () => {
     act(() => device.notifier.emitMessage(message));
     expect(await screen.findByText('Crew is out')).toBeTruthy();
   });
+});
+
+it('tells a member that HQ changed their role', async () => {
+  const { device, data } = await renderApp({ role: 'CC' });
+  data.events = [buildEvent({ role: 'TC' })];
+  act(() => device.getOpenSocket().emitClose(4409));
+  expect(await screen.findByText('Your role is now Timing crew')).toBeTruthy();
 });

@@ -15,8 +15,6 @@ export const queryKeys = {
     ['event', eventId, 'incidentDetail', incidentId] as const,
   clearance: (eventId: string) => ['event', eventId, 'clearance'] as const,
   crew: (eventId: string) => ['event', eventId, 'crew'] as const,
-  members: (eventId: string) => ['event', eventId, 'members'] as const,
-  invites: (eventId: string) => ['event', eventId, 'invites'] as const,
 };
 
 /** Returns the part of a key that names its data, such as "events" or "stages". */

@@ -8,6 +8,13 @@ import { joinDetails } from '../../helpers/format';
 import type { EventAlert } from '../../services/eventAlerts/types';
 import { colors, CONTENT_MAX_WIDTH_DP, spacing } from '../../theme';
 
+const ICON_BY_TOPIC = {
+  newIncident: 'warning',
+  assignment: 'warning',
+  clearance: 'flag',
+  role: 'person',
+} as const;
+
 type Props = { alert: EventAlert; otherCount: number; onDismiss: () => void };
 
 export function AlertBar({ alert, otherCount, onDismiss }: Props): ReactElement {
@@ -17,17 +24,17 @@ export function AlertBar({ alert, otherCount, onDismiss }: Props): ReactElement 
 
   function openSubject(): void {
     if (incidentId) navigation.navigate('IncidentDetail', { incidentId });
-    else navigation.navigate('Clearance', { stageId });
+    else if (stageId) navigation.navigate('Clearance', { stageId });
   }
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top + spacing.xs }]}>
       <Banner
         tone={alert.isUrgent ? 'danger' : 'info'}
-        icon={alert.topic === 'clearance' && !alert.isUrgent ? 'flag' : 'warning'}
+        icon={alert.isUrgent ? 'warning' : ICON_BY_TOPIC[alert.topic]}
         title={alert.title}
         message={joinDetails(alert.body, otherCount > 0 && `${otherCount} more`)}
-        onPress={openSubject}
+        onPress={alert.topic === 'role' ? undefined : openSubject}
         onDismiss={alert.isRepeating ? undefined : onDismiss}
         style={styles.banner}
       />

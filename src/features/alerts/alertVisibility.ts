@@ -10,7 +10,7 @@ export function isReportingRoute(route: CurrentRoute | undefined): boolean {
 export function isShownByRoute(alert: EventAlert, route: CurrentRoute | undefined): boolean {
   switch (route?.name) {
     case 'LiveBoard':
-      return true;
+      return alert.topic !== 'role';
     case 'StagePicker':
       return alert.topic === 'assignment';
     case 'Clearance':

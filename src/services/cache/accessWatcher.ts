@@ -27,7 +27,7 @@ export function watchAccess(dependencies: AccessDependencies): Unsubscribe {
   }
 
   function removeRoleData(eventId: string): void {
-    const keys = [queryKeys.incidentLists, queryKeys.members, queryKeys.invites];
+    const keys = [queryKeys.incidentLists, queryKeys.crew];
     for (const getKey of keys) {
       queryClient.removeQueries({ queryKey: getKey(eventId), type: 'inactive' });
     }

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { ROLE_LABELS } from '../../helpers/labels';
+import type { Role } from '../api/types';
 import type { CoreServices } from '../coreServices';
 import { getClearanceAlerts } from './clearanceAlerts';
 import { getIncidentAlerts } from './incidentAlerts';
@@ -35,11 +37,18 @@ function readAlerts({ openEvent, session, connection, serverClock }: CoreService
   return alerts.sort((first, second) => Number(second.isUrgent) - Number(first.isUrgent));
 }
 
+function getRoleAlert(role: Role): EventAlert {
+  const title = `Your role is now ${ROLE_LABELS[role]}`;
+  const body = 'HQ changed it.';
+  return { key: `role:${role}`, topic: 'role', kind: 'incident', title, body, isUrgent: false };
+}
+
 /** Announces each condition of the open event once, however it arrived: message, poll or start. */
 export function createEventAlerts(core: CoreServices): EventAlerts {
   const { alerter, appStatus, connection, openEvent } = core;
   const store = createStore<{ alerts: EventAlert[] }>(() => ({ alerts: [] }));
   const stateByKey = new Map<string, 'announced' | 'dismissed'>();
+  let changedRole: Role | null = null;
 
   /** A condition that ends and returns is news again. Stale data cannot prove that it ended. */
   function forgetEndedAlerts(alerts: EventAlert[]): void {
@@ -48,12 +57,16 @@ export function createEventAlerts(core: CoreServices): EventAlerts {
     for (const key of stateByKey.keys()) if (!currentKeys.has(key)) stateByKey.delete(key);
   }
 
+  function publishAlerts(alerts: EventAlert[]): void {
+    store.setState({ alerts: alerts.filter(({ key }) => stateByKey.get(key) !== 'dismissed') });
+  }
+
   function updateAlerts(): void {
-    const alerts = readAlerts(core);
+    const alerts = [...readAlerts(core), ...(changedRole ? [getRoleAlert(changedRole)] : [])];
     forgetEndedAlerts(alerts);
     const newAlerts = alerts.filter(({ key }) => !stateByKey.has(key));
     newAlerts.forEach(({ key }) => stateByKey.set(key, 'announced'));
-    store.setState({ alerts: alerts.filter(({ key }) => stateByKey.get(key) !== 'dismissed') });
+    publishAlerts(alerts);
     // Alerts that arrive together, as after a reconnect, share the sound of the most urgent one.
     if (newAlerts[0]) raiseAlert(newAlerts[0]);
   }
@@ -66,7 +79,11 @@ export function createEventAlerts(core: CoreServices): EventAlerts {
     const alert = store.getState().alerts.find(({ isRepeating }) => isRepeating);
     if (alert && appStatus.store.getState().isForeground) raiseAlert(alert);
   }, REPEAT_INTERVAL_MS);
-  const unsubscribeEvent = openEvent.store.subscribe(updateAlerts);
+  const unsubscribeEvent = openEvent.store.subscribe(({ event }, previous) => {
+    if (!event || event.id !== previous.event?.id) changedRole = null;
+    else if (event.role !== previous.event.role) changedRole = event.role;
+    updateAlerts();
+  });
   const unsubscribeConnection = connection.store.subscribe(updateAlerts);
 
   return {
@@ -74,7 +91,7 @@ export function createEventAlerts(core: CoreServices): EventAlerts {
     dismissAlerts(alerts) {
       const dismissibleAlerts = alerts.filter(({ isRepeating }) => !isRepeating);
       dismissibleAlerts.forEach(({ key }) => stateByKey.set(key, 'dismissed'));
-      if (dismissibleAlerts.length > 0) updateAlerts();
+      if (dismissibleAlerts.length > 0) publishAlerts(store.getState().alerts);
     },
     dispose() {
       clearInterval(repeatTimer);

@@ -16,8 +16,9 @@ export function getIncidentAlerts(input: IncidentAlertInput): EventAlert[] {
       ? isUnseen(incident) && incident.reporterId !== userId
       : incident.assignedRole === role && incident.status === 'open';
 
+  const stageById = new Map(stages.map((stage) => [stage.id, stage]));
   return sortByUrgency(incidents.filter(needsAttention)).map((incident) => {
-    const stage = stages.find(({ id }) => id === incident.stageId);
+    const stage = stageById.get(incident.stageId);
     const topic = isControl ? 'newIncident' : 'assignment';
     const isCritical = incident.severity === 3;
     return {

@@ -4,8 +4,8 @@ import type { AlertMessage } from '../device';
 export type EventAlert = AlertMessage & {
   /** The same condition keeps its key, so that it is announced once. */
   key: string;
-  topic: 'newIncident' | 'assignment' | 'clearance';
-  stageId: string;
+  topic: 'newIncident' | 'assignment' | 'clearance' | 'role';
+  stageId?: string;
   isUrgent: boolean;
   /** The sound repeats, and the notice cannot be dismissed. */
   isRepeating?: boolean;

@@ -32,7 +32,7 @@ export async function refetchScope(
     void queryClient.invalidateQueries({ ...filters, refetchType: 'none' });
     return queryClient.fetchQuery(query);
   });
-  // Details, members and invites on screen. Those already being fetched are left alone.
+  // Incident details and the crew list on screen. Those already being fetched are left alone.
   void queryClient.invalidateQueries({
     queryKey: queryKeys.event(scope.event.id),
     fetchStatus: 'idle',
