@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section, Text, Touchable } from '../../components/ui';
@@ -13,8 +13,7 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** A radio group of large tiles, three to a row. */
-export function ChoiceGrid<Value>({ title, choices, value, onChange }: Props<Value>): ReactElement {
+function ChoiceTiles<Value>({ title, choices, value, onChange }: Props<Value>): ReactElement {
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
@@ -43,6 +42,9 @@ export function ChoiceGrid<Value>({ title, choices, value, onChange }: Props<Val
     </Section>
   );
 }
+
+/** A radio group of large tiles, three to a row. Memoised, so that typing and Send skip it. */
+export const ChoiceGrid = memo(ChoiceTiles) as typeof ChoiceTiles;
 
 // The padding makes up for the thinner border, so that selecting a tile moves nothing.
 const styles = StyleSheet.create({

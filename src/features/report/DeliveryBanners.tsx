@@ -44,7 +44,7 @@ export function DeliveryBanners({ stageId }: Props): ReactElement | null {
     getStorageNotice(queue),
   ].filter((notice) => notice !== null);
   // A green banner beside an unsent report could be read as its confirmation.
-  const isReceiptShown = receipt && queueNotices.length === 0 && !draft;
+  const isReceiptShown = receipt && !unsentNotice;
   if (queueNotices.length === 0 && !draft && !receipt) return null;
 
   return (

@@ -75,8 +75,9 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
   return {
     store,
     async load() {
-      const { records } = await recordStorage.readAll();
+      // Taken before the read, during which the queue can deliver a report and forget it.
       const queuedIds = new Set(reportQueue.store.getState().entries.map(({ id }) => id));
+      const { records } = await recordStorage.readAll();
       for (const draft of records) {
         // A process that was killed during Send leaves the report in both stores.
         if (queuedIds.has(draft.id)) recordStorage.remove(draft).catch(logStorageError);

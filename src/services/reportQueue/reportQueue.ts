@@ -70,7 +70,7 @@ export function createReportQueue(dependencies: Dependencies): ReportQueue {
 
   function completeUpload(entry: QueueEntry, incident: Incident) {
     onDelivered(incident);
-    if (entry.kind === 'report' && entry.photoFileName) {
+    if (entry.kind === 'report' && entry.photoFileName && !incident.photoKey) {
       // The photo takes over the report's key in one write, so a kill cannot separate them.
       void entryStore.save(buildPhotoEntry(entry, incident, entry.photoFileName));
     } else {

@@ -53,6 +53,19 @@ test('does not offer a draft whose report reached the queue before the kill', as
   expect(app.getEntries()).toMatchObject([{ id }]);
 });
 
+test('does not offer a draft whose report is delivered while the drafts are read', async () => {
+  const app = await startReporting({ storageLatencyMs: 5 });
+  app.device.setSignal(false);
+  await app.fileReport();
+  await advanceTime(5);
+  app.device.setSignal(true);
+  await app.restart();
+  await advanceTime(50);
+
+  expect(app.server.incidents).toHaveLength(1);
+  expect(app.getDrafts()).toEqual([]);
+});
+
 test('offers the draft again when its report could not be stored', async () => {
   const app = await startReporting();
   app.device.setSignal(false);

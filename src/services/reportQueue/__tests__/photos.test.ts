@@ -63,6 +63,17 @@ test('delivers the report and fails the photo when its file is gone', async () =
   expect(app.getEntries()).toMatchObject([{ kind: 'photo', failure: { code: 'photo_missing' } }]);
 });
 
+test('skips the photo of a repeated report whose incident already has one', async () => {
+  const app = await startReporting();
+  app.server.nextBehaviours = ['lostResponse'];
+  await app.fileReport({ hasPhoto: true });
+  app.server.incidents[0]!.photoKey = 'photo-key';
+  await advanceTime(5_000);
+
+  expect(app.server.getPhotoRequests()).toEqual([]);
+  expect(app.getEntries()).toEqual([]);
+});
+
 test('uploads a photo that is added to a delivered incident', async () => {
   const app = await startReporting();
   await app.fileReport();

@@ -20,7 +20,7 @@ import { getReportContext } from '../reportContext';
 import { createIncidentServer, getToken } from './incidentServer';
 import { createMemoryStorage } from './memoryStorage';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 export const REPORT_CONTEXT = getReportContext(buildEvent(), buildStage());
 
