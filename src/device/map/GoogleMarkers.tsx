@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 
 import { describeMarker, getMarkerPressHandler } from '../../features/map/markerActions';
-import { HALO_SIZE, type MapMarker } from '../../features/map/markers';
+import { getAppearanceKey, HALO_SIZE } from '../../features/map/markers';
 import { MarkerView } from '../../features/map/MarkerView';
 import { toCoordinate, type Size } from '../../features/map/mercator';
 import { useMapMarkers } from '../../features/map/useMapMarkers';
@@ -19,20 +19,6 @@ const Z_INDEX = { distance: 1, label: 2, user: 3, pin: 4 };
 /** Long enough for a marker's SVG and text to be drawn before its bitmap is frozen. */
 const BITMAP_CAPTURE_MS = 500;
 
-/** Google draws a marker as a bitmap and misses later changes, so a new look needs a new key. */
-function getAppearanceKey(marker: MapMarker): string {
-  switch (marker.kind) {
-    case 'pin': {
-      const { severity, variant, isPulsing } = marker.leadPin;
-      return [marker.key, severity, variant, isPulsing, marker.pinIds.length].join();
-    }
-    case 'label':
-      return [marker.key, marker.tone, marker.offset.x, marker.offset.y].join();
-    case 'distance':
-      return marker.key;
-  }
-}
-
 export function GoogleMarkers(props: Props): ReactElement {
   const { viewport, size, userPosition } = props;
   // `viewport` is known only when a gesture ends, so markers are mounted a screen beyond each edge.
@@ -44,6 +30,7 @@ export function GoogleMarkers(props: Props): ReactElement {
     <>
       {markers.map((marker) => (
         <BitmapMarker
+          // Google draws a marker as a bitmap and misses later changes, so a new look needs a new key.
           key={getAppearanceKey(marker)}
           size={marker.size}
           coordinate={toLatLng(toCoordinate(marker.point))}

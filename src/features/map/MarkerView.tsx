@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import { colors, radius } from '../../theme';
-import { LABEL_HEIGHT_DP, type MapMarker } from './markers';
+import { getAppearanceKey, LABEL_HEIGHT_DP, type MapMarker } from './markers';
 import { PinView } from './PinView';
 
 type Props = {
@@ -16,6 +16,14 @@ const LABEL_COLORS = { start: colors.success, default: colors.panel, muted: colo
 
 /** Map text keeps its size at any font scale, because the layout reserves a fixed box for it. */
 const MAP_TEXT = { variant: 'caption', isBold: true, allowFontScaling: false } as const;
+
+/** Every layout creates new marker objects, although one message changes at most a few of them. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.isAnimated === next.isAnimated &&
+    getAppearanceKey(previous.marker) === getAppearanceKey(next.marker)
+  );
+}
 
 /** Draws a marker centred in a box of `marker.size`. */
 export const MarkerView = memo(function MarkerView({ marker, isAnimated }: Props): ReactElement {
@@ -51,7 +59,7 @@ export const MarkerView = memo(function MarkerView({ marker, isAnimated }: Props
       )}
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },

@@ -68,3 +68,17 @@ export function hasCollision(marker: MapMarker, others: MapMarker[], scale: numb
     );
   });
 }
+
+/** Two markers with the same appearance key are drawn identically. */
+export function getAppearanceKey(marker: MapMarker): string {
+  switch (marker.kind) {
+    case 'pin': {
+      const { severity, variant, isPulsing } = marker.leadPin;
+      return [marker.key, severity, variant, isPulsing, marker.pinIds.length].join();
+    }
+    case 'label':
+      return [marker.key, marker.tone, marker.offset.x, marker.offset.y].join();
+    case 'distance':
+      return marker.key;
+  }
+}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { buildRoutePoint } from '../../../../__integration__/support/factories';
 import * as pinMarkers from '../pinMarkers';
+import * as pinView from '../PinView';
 import * as routePath from '../routePath';
 import { SvgRouteMap } from '../SvgRouteMap';
 import { buildMapRoute, buildPin, layOutView, MAP_SIZE } from './mapFixtures';
@@ -95,6 +96,18 @@ test('a position update lays out neither routes nor pins', () => {
   screen.rerender(<TestMap {...props} userPosition={buildUserPosition(1025)} />);
 
   expect(spies.map((spy) => spy.mock.calls.length)).toEqual([1, 1]);
+});
+
+test('a changed pin is the only one that is drawn again', () => {
+  const drawPin = jest.spyOn(pinView, 'PinView');
+  renderMap({ pins: [buildPin('a', 2000), buildPin('b', 6000)] });
+  drawPin.mockClear();
+
+  screen.rerender(
+    <TestMap pins={[buildPin('a', 2000), buildPin('b', 6000, { variant: 'resolved' })]} />,
+  );
+
+  expect(drawPin.mock.calls.map(([{ pin }]) => pin.id)).toEqual(['b']);
 });
 
 test('5,000 pins mount no more markers than fit on the screen', () => {
