@@ -1,14 +1,11 @@
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
+import { getButton } from './support/reporting';
 
 const CRASH = { km: 5, severity: 3, type: 'crash' } as const;
 
-function getButton({ page }: Phone, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function getCrashPin(phone: Phone, status: 'Open' | 'Resolved') {
-  return getButton(phone, `Crash, Critical, km 5.0, ${status}`);
+  return getButton(phone.page, `Crash, Critical, km 5.0, ${status}`);
 }
 
 function getHazardBanner({ page }: Phone) {
@@ -68,7 +65,7 @@ test('a hazard resolved while offline stops on reconnect', async ({ rally, openP
 test('a start without signal reopens the last stage and alerts', async ({ rally, openPhone }) => {
   const incident = await rally.fileIncident(CRASH);
   const phone = await openPhone({ rally, role: '000', km: 4.4 });
-  await getButton(phone, /Forest 1/).click();
+  await getButton(phone.page, /Forest 1/).click();
   await expect(getCrashPin(phone, 'Open')).toBeVisible();
   // The cache is written with a delay.
   await phone.page.waitForFunction((id) => localStorage.queryCache.includes(id), incident.id);
@@ -89,22 +86,22 @@ test('Medical sees another stage’s incident only once assigned', async ({ rall
   await rally.fileIncident({ stage: secondStage, km: 2, type: 'debris' });
   const phone = await openPhone({ rally, role: 'MED', stage: secondStage, km: 1 });
 
-  await getButton(phone, 'Incidents, 1 unresolved').click();
-  await expect(getButton(phone, /^Debris/)).toBeVisible();
-  await expect(getButton(phone, /^(Crash|Spectators)/)).toHaveCount(0);
+  await getButton(phone.page, 'Incidents, 1 unresolved').click();
+  await expect(getButton(phone.page, /^Debris/)).toBeVisible();
+  await expect(getButton(phone.page, /^(Crash|Spectators)/)).toHaveCount(0);
 
   await rally.assignIncident(crash, 'MED');
-  await getButton(phone, 'Back').click();
-  await getButton(phone, 'Back').click();
-  await expect(getButton(phone, /^Crash/)).toBeVisible();
-  await expect(getButton(phone, /^Spectators/)).toHaveCount(0);
+  await getButton(phone.page, 'Back').click();
+  await getButton(phone.page, 'Back').click();
+  await expect(getButton(phone.page, /^Crash/)).toBeVisible();
+  await expect(getButton(phone.page, /^Spectators/)).toHaveCount(0);
 });
 
 test('dragging the map ends following until it is recentred', async ({ rally, openPhone }) => {
   const phone = await openPhone({ rally, role: '000', stage: rally.stage, km: 3 });
   await expect(phone.page.getByLabel('3.0 km from the start')).toBeVisible();
   await phone.driveTo(3.1);
-  await expect(getButton(phone, 'Show the whole stage')).toBeVisible();
+  await expect(getButton(phone.page, 'Show the whole stage')).toBeVisible();
   const marker = phone.page.getByRole('img', { name: 'Your position' });
   const followedBox = await marker.boundingBox();
 
@@ -114,18 +111,18 @@ test('dragging the map ends following until it is recentred', async ({ rally, op
   await phone.page.mouse.up();
   expect(await marker.boundingBox()).not.toEqual(followedBox);
 
-  await getButton(phone, 'Follow my position').click();
+  await getButton(phone.page, 'Follow my position').click();
   await expect.poll(() => marker.boundingBox()).toEqual(followedBox);
 });
 
 test('Report works while a first-run hint is open', async ({ rally, openPhone }) => {
   const preferences = { hasSeenHints: false };
   const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 3, preferences });
-  const report = await getButton(phone, 'Report').first().boundingBox();
+  const report = await getButton(phone.page, 'Report').first().boundingBox();
   await expect(phone.page.getByText('Report in two taps')).toBeVisible();
 
   await phone.page.mouse.click(report!.x + report!.width / 2, report!.y + report!.height / 2);
-  await getButton(phone, 'Send').click();
+  await getButton(phone.page, 'Send').click();
 
   await expect.poll(() => rally.fetchIncidents()).toMatchObject([{ distanceFromStartM: 3000 }]);
   await expect(phone.page.getByText('Report in two taps')).toBeHidden();
@@ -135,7 +132,7 @@ test('skipped hints are stored as seen', async ({ rally, openPhone }) => {
   const preferences = { hasSeenHints: false };
   const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 3, preferences });
 
-  await getButton(phone, 'Skip').click();
+  await getButton(phone.page, 'Skip').click();
 
   await expect(phone.page.getByText('Report in two taps')).toBeHidden();
   const stored = await phone.page.evaluate(() => JSON.parse(localStorage.preferences));
@@ -172,12 +169,12 @@ test('banners leave Report free on a small phone', async ({ rally, openPhone }) 
   const permissions = { notifications: 'denied' } as const;
   const { stage } = rally;
   const phone = await openPhone({ rally, role: '000', stage, km: 4.4, permissions, size: 'small' });
-  await expect(getButton(phone, 'Incidents, 2 unresolved')).toBeVisible();
+  await expect(getButton(phone.page, 'Incidents, 2 unresolved')).toBeVisible();
   await phone.setSignal(false);
   await phone.driveTo(4.75);
 
   await expect(getHazardBanner(phone)).toBeInViewport({ ratio: 1 });
-  await expect(getButton(phone, 'Report')).toBeInViewport({ ratio: 1 });
-  await getButton(phone, 'Report').click();
-  await expect(getButton(phone, 'Send')).toBeVisible();
+  await expect(getButton(phone.page, 'Report')).toBeInViewport({ ratio: 1 });
+  await getButton(phone.page, 'Report').click();
+  await expect(getButton(phone.page, 'Send')).toBeVisible();
 });

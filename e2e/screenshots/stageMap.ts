@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { ALL_SIZES, type Phone } from '../support/phone';
+import { ALL_SIZES } from '../support/phone';
 import type { Rally } from '../support/rally';
+import { fileReport, getButton } from '../support/reporting';
 
 const PHONE_SIZES = ALL_SIZES.filter((size) => size !== 'tablet');
 
@@ -10,32 +11,21 @@ async function fileIncidents(rally: Rally) {
   await rally.fileIncident({ km: 8.9, type: 'debris' });
 }
 
-function getButton({ page }: Phone, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function sendReport(phone: Phone, severity: string) {
-  await getButton(phone, 'Report').click();
-  await phone.page.getByRole('radio', { name: severity }).click();
-  await getButton(phone, 'Send').click();
-  await expect(getButton(phone, 'Send')).toBeHidden();
-}
-
 test('driving a stage', async ({ rally, openPhone }) => {
   await fileIncidents(rally);
   const phone = await openPhone({ rally, role: '000', stage: rally.stage, km: 5.1 });
-  await expect(getButton(phone, 'Incidents, 2 unresolved')).toBeVisible();
+  await expect(getButton(phone.page, 'Incidents, 2 unresolved')).toBeVisible();
   await phone.capture('standing', ALL_SIZES);
 
   await phone.driveTo(6.55);
   await phone.capture('hazard', ALL_SIZES);
 
   await phone.setSignal(false);
-  await sendReport(phone, 'Critical');
+  await fileReport(phone.page, 'Critical');
   await phone.setPermissions({ notifications: 'denied' });
   await phone.capture('hazard-offline', PHONE_SIZES);
 
-  await getButton(phone, /^Incidents/).click();
+  await getButton(phone.page, /^Incidents/).click();
   await phone.capture('incidents-offline', PHONE_SIZES);
 });
 
@@ -74,13 +64,13 @@ test('data that has not loaded', async ({ rally, openPhone }) => {
   });
   await expect(loadingPhone.page.getByText('Loading incidents')).toBeVisible();
   await loadingPhone.capture('loading');
-  await getButton(loadingPhone, 'Incidents').click();
+  await getButton(loadingPhone.page, 'Incidents').click();
   await loadingPhone.capture('incidents-loading');
 
   const offlinePhone = await openPhone({ ...options, hasSignal: false });
   await expect(offlinePhone.page.getByText('Incidents not loaded')).toBeVisible();
   await offlinePhone.capture('not-loaded', PHONE_SIZES);
-  await getButton(offlinePhone, 'Incidents').click();
+  await getButton(offlinePhone.page, 'Incidents').click();
   await offlinePhone.capture('incidents-error');
 });
 
@@ -115,7 +105,7 @@ test('a removed stage', async ({ rally, openPhone }) => {
 
 test('the incident list', async ({ rally, openPhone }) => {
   const phone = await openPhone({ rally, role: 'HQ', stage: rally.stage, km: 1 });
-  await getButton(phone, 'Incidents').click();
+  await getButton(phone.page, 'Incidents').click();
   await phone.capture('incidents-empty');
 
   await fileIncidents(rally);
@@ -136,9 +126,9 @@ test('first-run hints', async ({ rally, openPhone }) => {
       size,
     });
     for (const [index, buttonName] of ['Next', 'Next', 'Done'].entries()) {
-      await expect(getButton(phone, buttonName)).toBeVisible();
+      await expect(getButton(phone.page, buttonName)).toBeVisible();
       await phone.capture(`hint-${index + 1}`);
-      await getButton(phone, buttonName).click();
+      await getButton(phone.page, buttonName).click();
     }
   }
 });
@@ -146,10 +136,10 @@ test('first-run hints', async ({ rally, openPhone }) => {
 test('the demo rally', async ({ demoRally, openPhone }) => {
   const stage = demoRally.stages.find(({ number }) => number === 3);
   const phone = await openPhone({ rally: demoRally, role: '000', stage, km: 5.1 });
-  await expect(getButton(phone, /unresolved$/)).toBeVisible();
+  await expect(getButton(phone.page, /unresolved$/)).toBeVisible();
   await phone.driveTo(6.55);
   await phone.capture('demo-following');
-  await getButton(phone, 'Show the whole stage').click();
+  await getButton(phone.page, 'Show the whole stage').click();
   await phone.capture('demo-overview');
   await phone.standAt(10.9, { accuracyM: 120 });
   await phone.capture('demo-widest-readout', PHONE_SIZES);
