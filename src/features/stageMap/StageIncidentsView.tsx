@@ -7,6 +7,7 @@ import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useStageIncidents } from '../../hooks/incidents/useStageIncidents';
 import { useStartReport } from '../../hooks/reports/useStartReport';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { Stage } from '../../services/api/types';
 import { HazardBanner } from '../alerts/HazardBanner';
 import { DeliveryBanners } from '../report/DeliveryBanners';
@@ -19,6 +20,7 @@ export function StageIncidentsView({ stage, onBack }: Props): ReactElement {
   const hasIncidentList = incidentsQuery.data !== undefined;
   const deliveryBanners = <DeliveryBanners stageId={stage.id} />;
   const connectionStatus = useConnectionStatus();
+  const isOffline = useIsOffline();
   // HQ and SC are far from the scene, so their report starts with a typed km.
   const isRadioCall = isControlRole(useOpenEvent().role);
   const startReport = useStartReport();
@@ -45,11 +47,7 @@ export function StageIncidentsView({ stage, onBack }: Props): ReactElement {
     >
       <HazardBanner />
       {!hasIncidentList && deliveryBanners}
-      <QueryView
-        query={incidentsQuery}
-        errorTitle="Can’t load the incidents"
-        isOffline={connectionStatus === 'noSignal' || connectionStatus === 'unreachable'}
-      >
+      <QueryView query={incidentsQuery} errorTitle="Can’t load the incidents" isOffline={isOffline}>
         {(incidents) => (
           <StageIncidentList
             header={deliveryBanners}
