@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getRoutePosition } from '../dev/standIns/routePosition';
 import { unwrap } from '../src/services/api/client';
+import { colors } from '../src/theme';
 import { createEmail, readSignInCode, signIn } from './support/accounts';
 import { clearStage } from './support/clearance';
 import { expect, test } from './support/fixtures';
@@ -76,7 +77,7 @@ test('an uploaded GPX file draws its route and shows its length', async ({ openP
   await pickGpx(phone, STAGE_GPX);
 
   const map = phone.page.getByTestId('route-map');
-  await expect(map.locator('path[stroke-linejoin]').first()).toBeVisible();
+  await expect(map.locator(`path[stroke="${colors.panel}"]:not([stroke-opacity])`)).toBeVisible();
   await expect(map.getByText('Start')).toBeVisible();
   await expect(map.getByText('Finish')).toBeVisible();
   await expect(phone.page.getByText('14.2 km')).toBeVisible();

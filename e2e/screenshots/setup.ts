@@ -14,10 +14,10 @@ import {
 } from '../support/setup';
 
 /** Two segments of one track, 3.5 km apart. */
-const GAP_GPX = buildGpx([{ points: buildRoute(1, 5000) }, { points: buildRoute(2, 5000) }]).replace(
-  '</trk><trk>',
-  '',
-);
+const GAP_GPX = buildGpx([
+  { points: buildRoute(1, 5000) },
+  { points: buildRoute(2, 5000) },
+]).replace('</trk><trk>', '');
 
 test('new event', async ({ openPhone }) => {
   const phone = await openPhone({ account: await createAccount() });

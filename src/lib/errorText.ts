@@ -20,7 +20,8 @@ const TEXT_BY_ERROR_CODE: Record<ErrorCode, string> = {
   already_member: 'You’re already in this event.',
   last_hq: 'An event needs at least one HQ. Make someone else HQ first.',
   stage_number_taken: 'Another stage already has this number.',
-  stage_in_use: 'This stage has incidents or clearance history, so its route must stay.',
+  stage_in_use:
+    'This stage has incidents or clearance history, so it can’t be deleted or get a new route.',
   no_track_points: 'No track points found',
   invalid_photo: 'That photo can’t be read. Take it again.',
   clearance_blocked: 'A Critical incident is blocking this stage.',

@@ -13,7 +13,7 @@ export function CreateEventScreen(): ReactElement {
   return (
     <EventForm
       title="New event"
-      subtitle="You’ll be its HQ. Stages and crew come next."
+      subtitle="Stages and crew come next."
       submitLabel="Create event"
       defaultValues={defaultValues}
       saveEvent={useCreateEvent().mutateAsync}

@@ -12,7 +12,7 @@ export function EditEventScreen(): ReactElement {
   return (
     <EventForm
       title="Event details"
-      subtitle="Changes reach every crew straight away."
+      subtitle="Crews see changes at once."
       submitLabel="Save changes"
       defaultValues={toEventFormValues(event)}
       saveEvent={useUpdateEvent(event.id).mutateAsync}

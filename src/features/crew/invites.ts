@@ -22,18 +22,21 @@ export function getExpiryError(expiresAt: Date, nowMs: number): string | null {
   return lifetimeMs > MAX_LIFETIME_MS ? 'An invite can last a year at most.' : null;
 }
 
-/** "today at 18:00" or "14 March 2027 at 18:00". Without `nowMs` it always gives the date. */
-export function formatExpiry(expiresAt: string, timezone: string, nowMs?: number): string {
+/** "today at 18:00" or "14 March at 18:00". The year is given only when it is not the current one. */
+export function formatExpiry(expiresAt: string, timezone: string, nowMs: number): string {
   const date = getCalendarDate(expiresAt, timezone);
-  const isToday = nowMs !== undefined && date === getCalendarDate(nowMs, timezone);
-  const dateText = isToday ? 'today' : formatCalendarDate(date);
+  const today = getCalendarDate(nowMs, timezone);
+  const yearSuffix = ` ${today.slice(0, 4)}`;
+  const dateText = date === today ? 'today' : formatCalendarDate(date).replace(yearSuffix, '');
   return `${dateText} at ${formatShortClockTime(expiresAt, timezone)}`;
 }
 
+/** The message may be read on another day, so it gives the full date. */
 export function formatInvitation({ code, role, expiresAt }: Invite, event: MemberEvent): string {
+  const dateText = formatCalendarDate(getCalendarDate(expiresAt, event.timezone));
   return [
     `You’re invited to ${event.name} as ${ROLE_LABELS[role]}.`,
     `Sign in to the Stagewatch app and enter this invite code: ${code}`,
-    `It works once and expires ${formatExpiry(expiresAt, event.timezone)}.`,
+    `It works once and expires ${dateText} at ${formatShortClockTime(expiresAt, event.timezone)}.`,
   ].join('\n');
 }

@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { RoutePoint } from '../../services/api/types';
 import { colors } from '../../theme';
 
-const MAP_SHARE_OF_WINDOW_HEIGHT = 0.34;
+const MAP_SHARE_OF_WINDOW_HEIGHT = 0.32;
 
 type Props = {
   routePoints: RoutePoint[] | undefined;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { OptionRow, Sheet } from '../../components/ui';
+import { OptionRow, RowGroup, Sheet } from '../../components/ui';
 import { formatLength } from '../../helpers/format';
+import { spacing } from '../../theme';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 import type { RouteImport } from './useRouteImport';
 
@@ -22,16 +23,23 @@ export function RouteChoiceSheet({ routeImport }: Props): ReactElement | null {
     >
       <FlatList
         data={choice.routes}
+        contentContainerStyle={styles.list}
         renderItem={({ item: route, index }) => (
-          <OptionRow
-            leading={<RouteThumbnail routePoints={route.routePoints} width={48} />}
-            title={route.name ?? `Route ${index + 1}`}
-            subtitle={formatLength(route.lengthM)}
-            isSelected={route === importedRoute?.route}
-            onPress={() => selectRoute(choice, index)}
-          />
+          <RowGroup>
+            <OptionRow
+              leading={<RouteThumbnail routePoints={route.routePoints} width={64} height={56} />}
+              title={route.name ?? `Route ${index + 1}`}
+              subtitle={formatLength(route.lengthM)}
+              isSelected={route === importedRoute?.route}
+              onPress={() => selectRoute(choice, index)}
+            />
+          </RowGroup>
         )}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+});

@@ -16,8 +16,8 @@ export function SavedRouteCard({ stage, isAnotherRun, onReplace }: Props): React
   const { data: routePoints, isError, refetch } = useStageRoute(stage);
   const canReplace = !isAnotherRun && !stage.hasHistory;
   const editText = canReplace
-    ? 'To reverse it, choose its file again'
-    : 'Can’t be replaced: the stage has incidents or clearance history';
+    ? 'Replace it to reverse it'
+    : 'Can’t be replaced: it has incidents or clearance history';
 
   const placeholder = isError ? (
     <>

@@ -65,6 +65,7 @@ export function StageForm({ header, target, stages }: Props): ReactElement {
           name="name"
           rules={NAME_RULES}
           label="Name"
+          placeholder={target.kind === 'add' ? 'Filled in from the file' : undefined}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"

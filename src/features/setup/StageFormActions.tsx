@@ -30,7 +30,7 @@ export function StageFormActions({ stage, onDeleted }: Props): ReactElement {
         <Row
           icon="repeat"
           title="Add another run"
-          subtitle="The same route under a new number"
+          subtitle="Same route, new number"
           onPress={() => navigation.replace('StageForm', { stageId: stage.id, isAnotherRun: true })}
         />
         {stage.hasHistory ? (
@@ -38,7 +38,7 @@ export function StageFormActions({ stage, onDeleted }: Props): ReactElement {
             icon="trash-outline"
             tone="neutral"
             title="Can’t be deleted"
-            subtitle="Its incidents and clearance history stay on record"
+            subtitle="It has incidents or clearance history"
           />
         ) : (
           <Row

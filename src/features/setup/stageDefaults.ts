@@ -4,8 +4,8 @@ import type { Stage } from '../../services/api/types';
 
 const MAX_NAME_LENGTH = inputLimits.StageCreate.name.maxLength;
 
-/** The app shows the number beside the name, so a name does not repeat "SS4" or "ES 4 -". */
-const STAGE_CODE_PREFIX = /^(SS|ES)\s?\d+[\s:.–-]+(?=[^\s:.–-])/i;
+/** The app shows the number beside the name, so a name does not repeat "SS2/4" or "ES 4 -". */
+const STAGE_CODE_PREFIX = /^(SS|ES)\s?\d+(\/\d+)*[\s:.–-]+(?=[^\s:.–-])/i;
 
 export type StageFormValues = { number: string; name: string };
 

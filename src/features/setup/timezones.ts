@@ -7,7 +7,7 @@ export function getPhoneTimezone(): string {
 /** "America/New_York" gives the city "New York" and the region "America". */
 export function splitTimezone(timezone: string): { city: string; region: string } {
   const parts = timezone.replace(/_/g, ' ').split('/');
-  return { city: parts.pop() ?? timezone, region: parts.join(', ') };
+  return { city: parts.pop() ?? timezone, region: parts.reverse().join(', ') };
 }
 
 /** "New York, America" */

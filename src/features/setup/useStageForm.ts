@@ -40,9 +40,8 @@ export function useStageForm(target: StageTarget, stages: Stage[]): StageFormSta
       onSaved();
     } catch (error) {
       if (getErrorCode(error) === 'stage_number_taken') {
-        form.setError('number', { message: 'Already in use' });
-      }
-      form.setError('root', { message: getErrorText(error) });
+        form.setError('number', { message: 'Already in use' }, { shouldFocus: true });
+      } else form.setError('root', { message: getErrorText(error) });
     }
   }
 
