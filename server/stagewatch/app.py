@@ -37,7 +37,7 @@ def list_operations() -> list[Operation]:
 def create_app(settings: Settings, mailer: Mailer) -> Flask:
     app = Flask(__name__, static_folder=None)
     app.config.update(
-        MAX_CONTENT_LENGTH=MAX_JSON_BYTES + 1,
+        MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         SQLALCHEMY_DATABASE_URI=get_engine_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
     )

@@ -8,8 +8,8 @@ from flask import Flask
 from starlette.routing import Router, WebSocketRoute
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from stagewatch.api.middleware import BodyGuard, ConcurrencyLimiter, FlaskAdapter
 from stagewatch.api.parsing import MULTIPART_OVERHEAD_BYTES
+from stagewatch.api.wsgi_adapter import WsgiAdapter
 from stagewatch.app import list_operations
 from stagewatch.dependencies import get_dependencies
 from stagewatch.live.endpoint import LiveEndpoint
@@ -45,9 +45,7 @@ def create_asgi_app(flask_app: Flask) -> ASGIApp:
         lifespan=run_background_tasks,
     )
     max_file_bytes = max(operation.max_file_bytes for operation in list_operations())
-    http_app = BodyGuard(
-        ConcurrencyLimiter(FlaskAdapter(flask_app)), max_file_bytes + MULTIPART_OVERHEAD_BYTES
-    )
+    http_app = WsgiAdapter(flask_app, max_file_bytes + MULTIPART_OVERHEAD_BYTES)
 
     async def dispatch_by_protocol(scope: Scope, receive: Receive, send: Send) -> None:
         app = http_app if scope["type"] == "http" else live_app

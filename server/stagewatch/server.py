@@ -23,8 +23,6 @@ def build_uvicorn_options(settings: Settings) -> dict[str, Any]:
         "workers": settings.worker_count,
         "forwarded_allow_ips": settings.trusted_proxies,
         "lifespan": "on",
-        # asgiref fails on a keep-alive connection that inherits the previous request's context.
-        "reset_contextvars": True,
         # Compression is per socket, which multiplies the cost of a broadcast.
         "ws_per_message_deflate": False,
         # Clients send no messages.

@@ -16,12 +16,8 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
 def parse_json_body(model: type[ModelT]) -> ModelT:
-    data = request.get_data()
-    # Werkzeug truncates a chunked body at MAX_CONTENT_LENGTH instead of raising.
-    if len(data) > MAX_JSON_BYTES:
-        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"The body exceeds {MAX_JSON_BYTES} bytes")
     try:
-        return model.model_validate_json(data, strict=True)
+        return model.model_validate_json(request.get_data(), strict=True)
     except ValidationError as error:
         raise convert_validation_error(error) from None
 

@@ -1,4 +1,4 @@
-"""Behaviour that only appears under uvicorn and asgiref."""
+"""The Flask application behind a running uvicorn server."""
 
 import json
 import threading
@@ -7,12 +7,12 @@ from concurrent.futures import ThreadPoolExecutor
 import httpx
 import pytest
 
-from stagewatch.api.middleware import MAX_CONCURRENT_READS
+from stagewatch.api.wsgi_adapter import READ_THREAD_COUNT, SIGN_IN_THREAD_COUNT
 from stagewatch.events import routes as event_routes
 from tests.concurrency import run_concurrently
 from tests.factories import build_report
 from tests.threaded_server import serve_in_thread
-from tests.waiting import TIMEOUT_S
+from tests.waiting import TIMEOUT_S, wait_until
 
 
 @pytest.fixture(scope="module")
@@ -43,34 +43,51 @@ def test_requests_run_on_separate_threads(http_client, mailer, monkeypatch):
 
 
 def test_keep_alive_connection_serves_consecutive_requests(http_client):
-    # A body above 64 KB pauses reading, and resuming it passes one request's context to the next.
+    # A body above 64 KB pauses the connection's reading and is buffered in a file.
     def send_requests():
         return {http_client.post("/unknown", content=bytes(100_000)).status_code for _ in range(40)}
 
     assert run_concurrently(*[send_requests] * 4) == [{404}] * 4
 
 
-def test_report_is_served_while_reads_are_queued(http_client, stage, monkeypatch):
-    started_reads = threading.Semaphore(0)
-    reads_released = threading.Event()
+@pytest.mark.parametrize(
+    ("method", "path", "thread_count"),
+    [("GET", "/timezones", READ_THREAD_COUNT), ("POST", "/auth/request", SIGN_IN_THREAD_COUNT)],
+)
+def test_report_is_served_while_other_requests_are_blocked(
+    http_client, stage, mailer, monkeypatch, method, path, thread_count
+):
+    blocked_calls = []
+    released = threading.Event()
 
-    def block_read():
-        started_reads.release()
-        reads_released.wait(TIMEOUT_S)
+    def block_call(*arguments):
+        blocked_calls.append(arguments)
+        released.wait(TIMEOUT_S)
         return []
 
-    monkeypatch.setattr(event_routes, "list_timezone_names", block_read)
+    monkeypatch.setattr(event_routes, "list_timezone_names", block_call)
+    monkeypatch.setattr(mailer, "send_sign_in_code", block_call)
 
-    with ThreadPoolExecutor(30) as executor:
-        reads = [executor.submit(http_client.get, "/timezones") for _ in range(30)]
-        for _ in range(MAX_CONCURRENT_READS):
-            started_reads.acquire(timeout=TIMEOUT_S)
+    with ThreadPoolExecutor(40) as executor:
+        requests = [
+            executor.submit(http_client.request, method, path, json={"email": f"{n}@example.com"})
+            for n in range(40)
+        ]
+        wait_until(lambda: len(blocked_calls) == thread_count)
         response = http_client.post("/incidents", json=build_report(stage))
-        finished_read_count = sum(read.done() for read in reads)
-        reads_released.set()
+        finished_count = sum(request.done() for request in requests)
+        released.set()
 
-    assert (response.status_code, finished_read_count) == (201, 0)
-    assert {read.result().status_code for read in reads} == {200}
+    assert (response.status_code, finished_count) == (201, 0)
+    assert all(request.result().is_success for request in requests)
+
+
+def test_request_and_response_headers_pass_through(http_client, stage):
+    etag = http_client.get(f"/stages/{stage.id}/route").headers["ETag"]
+
+    response = http_client.get(f"/stages/{stage.id}/route", headers={"If-None-Match": etag})
+
+    assert (response.status_code, response.content) == (304, b"")
 
 
 def test_chunked_body_is_read(http_client, stage):
