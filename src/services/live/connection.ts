@@ -25,6 +25,9 @@ export type Connection = {
   dispose: () => void;
 };
 
+/** The server's heartbeat interval of 10 s, plus network delay. */
+const MAX_MESSAGE_INTERVAL_MS = 12_000;
+
 type ConnectionDependencies = {
   device: Pick<DeviceServices, 'apiUrl' | 'createSocket'>;
   appStatus: AppStatus;
@@ -125,7 +128,9 @@ export function createConnection(dependencies: ConnectionDependencies): Connecti
       setState(state);
     }),
     appStatus.onResume(() => {
-      if (state !== 'current') subscription?.reconnect();
+      // The silence timeout does not run while the app is suspended or the phone sleeps.
+      const hasMissedHeartbeat = Date.now() - lastMessageAtMs > MAX_MESSAGE_INTERVAL_MS;
+      if (state !== 'current' || hasMissedHeartbeat) subscription?.reconnect();
     }),
   ];
   setState(null);

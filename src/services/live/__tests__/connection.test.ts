@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import {
   buildClearanceRequest,
   buildEvent,
@@ -11,6 +13,14 @@ installTestHooks();
 
 const countIncidentFetches = (device) =>
   device.server.getRequests('GET /events/:id/incidents').length;
+
+/** Leaves the foreground and returns after `durationMs`, during which no timer runs. */
+function suspendApp(durationMs) {
+  const [, onChange] = AppState.addEventListener.mock.calls.at(-1);
+  onChange('background');
+  jest.setSystemTime(Date.now() + durationMs);
+  onChange('active');
+}
 
 describe('status', () => {
   it('is reconnecting until the socket is ready', async () => {
@@ -43,6 +53,18 @@ describe('status', () => {
     const { getStatus } = await connectAs('HQ');
     await advanceTime(25_000);
     expect(getStatus()).toBe('reconnecting');
+  });
+
+  it('leaves connected on return from a suspension that missed heartbeats', async () => {
+    const { getStatus } = await connectAs('HQ');
+    suspendApp(3_600_000);
+    expect(getStatus()).toBe('reconnecting');
+  });
+
+  it('stays connected on return from a suspension between two heartbeats', async () => {
+    const { getStatus } = await connectAs('HQ');
+    suspendApp(5_000);
+    expect(getStatus()).toBe('connected');
   });
 
   it('stays connected while heartbeats arrive', async () => {
