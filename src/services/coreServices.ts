@@ -9,6 +9,7 @@ import { createEventCache, type EventCache } from './cache/eventCache';
 import { createOpenEvent, type OpenEvent } from './cache/openEvent';
 import { createQueries, type Queries } from './cache/queries';
 import { createQueryClient, persistQueryCache } from './cache/queryClient';
+import { createRouteDownloader } from './cache/routeDownloader';
 import { watchMissingRoutes } from './cache/routePrefetch';
 import { createRouteStorage } from './cache/routeStorage';
 import type { DeviceServices } from './device';
@@ -61,7 +62,8 @@ export function createCoreServices(device: DeviceServices, storage: KeyValueStor
   const queryClient = createQueryClient();
   const eventCache = createEventCache(queryClient);
   const routeStorage = createRouteStorage(storage);
-  const queries = createQueries({ api, eventCache, routeStorage });
+  const routeDownloader = createRouteDownloader(api, selection);
+  const queries = createQueries({ api, eventCache, routeDownloader, routeStorage });
   const openEvent = createOpenEvent({ queryClient, queries, selection });
   const eventData = { queryClient, queries, eventCache, openEvent };
   const connection = createConnection({ ...eventData, device, appStatus, serverClock, session });

@@ -11,6 +11,7 @@ import {
   createStagesReducer,
   reduceEvents,
 } from './messageReducers';
+import type { RouteDownloader } from './routeDownloader';
 import type { RouteStorage } from './routeStorage';
 
 export type QueryDefinition<Data> = {
@@ -28,7 +29,12 @@ export type Queries = {
   clearance: (eventId: string) => QueryDefinition<Clearance>;
 };
 
-type QueryDependencies = { api: ApiClient; eventCache: EventCache; routeStorage: RouteStorage };
+type QueryDependencies = {
+  api: ApiClient;
+  eventCache: EventCache;
+  routeDownloader: RouteDownloader;
+  routeStorage: RouteStorage;
+};
 
 /** HQ and SC see every stage, so opening one changes neither their list nor their socket. */
 export function getStageScope(event: MemberEvent, stageId: string | null): string | null {
@@ -40,7 +46,9 @@ export function getStageScope(event: MemberEvent, stageId: string | null): strin
  * them. They ignore TanStack's abort signal: with it, a screen that unmounts would cancel the
  * connection's refetch, which would then resolve with the old data.
  */
-export function createQueries({ api, eventCache, routeStorage }: QueryDependencies): Queries {
+export function createQueries(dependencies: QueryDependencies): Queries {
+  const { api, eventCache, routeDownloader, routeStorage } = dependencies;
+
   async function fetchIncidents(eventId: string, stageId: string | null): Promise<Incident[]> {
     const [eventIncidents, stageIncidents] = await Promise.all([
       unwrap(api.GET('/events/{eventId}/incidents', { params: { path: { eventId } } })),
@@ -54,9 +62,7 @@ export function createQueries({ api, eventCache, routeStorage }: QueryDependenci
   async function loadRoute({ id: stageId, eventId, routeVersion }: Stage): Promise<RoutePoint[]> {
     const storedRoute = await routeStorage.readRoute(eventId, stageId);
     if (storedRoute && storedRoute.routeVersion >= routeVersion) return storedRoute.routePoints;
-    const route = await unwrap(
-      api.GET('/stages/{stageId}/route', { params: { path: { stageId } } }),
-    );
+    const route = await routeDownloader.downloadRoute(stageId);
     void routeStorage.writeRoute(eventId, route);
     return route.routePoints;
   }
