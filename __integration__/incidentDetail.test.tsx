@@ -98,6 +98,34 @@ test('a failed Resolve says so and leaves the incident open', async () => {
   expect(screen.queryByText('Resolved')).toBeNull();
 });
 
+describe('an incident that HQ reassigns while Medical has it open', () => {
+  async function reassignOpenIncident() {
+    const incident = buildIncident({ assignedRole: 'MED', reporterId: 'user-2' });
+    const { data, emitMessage } = await renderApp({ role: 'MED', incidents: [incident] });
+    await pressButton(/km 3\.4, reported by/);
+    data.incidents = [{ ...incident, assignedRole: 'REC', version: 2 }];
+    await emitMessage({ type: 'incident.removed', data: { id: incident.id, version: 2 } });
+    await advanceTime(100);
+    return data;
+  }
+
+  test('no longer offers Acknowledge', async () => {
+    await reassignOpenIncident();
+
+    expect(screen.getByText('Waiting for Recovery')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
+  });
+
+  test('shows a later change, for which no message arrives', async () => {
+    const data = await reassignOpenIncident();
+    data.incidents = [{ ...data.incidents[0], status: 'resolved', version: 3 }];
+
+    await advanceTime(15_000);
+
+    expect(screen.getByText('Resolved')).toBeOnTheScreen();
+  });
+});
+
 test('the safety controller has no actions', async () => {
   await openIncident('SC', {});
 

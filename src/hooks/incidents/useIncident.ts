@@ -14,10 +14,12 @@ export type IncidentResult = {
 };
 
 export function useIncident(incidentId: string): IncidentResult {
-  const detailQuery = useIncidentDetail(incidentId);
   const listQuery = useIncidents();
-  const detail = detailQuery.data;
   const listed = listQuery.data?.find(({ id }) => id === incidentId);
+  // The socket reports only on the incidents in the list.
+  const shouldPoll = listed === undefined;
+  const detailQuery = useIncidentDetail(incidentId, shouldPoll);
+  const detail = detailQuery.data;
 
   // A change that arrives during the first fetch finds no cached detail to invalidate.
   const { refetch } = detailQuery;

@@ -2,7 +2,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { createListeners } from '../../lib/listeners';
 import { queryKeys } from '../../lib/queryKeys';
-import type { Incident, IncidentDetail } from '../api/types';
+import type { IncidentDetail } from '../api/types';
 import {
   type CacheMessage,
   createClearanceReducer,
@@ -43,20 +43,22 @@ export function createEventCache(queryClient: QueryClient): EventCache {
 
   function reduceEventQueries(message: CacheMessage): void {
     for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: ['event'] })) {
-      const [, eventId, resource, stageId] = queryKey as [string, string, string, string | null];
+      const [, eventId, resource, recordId] = queryKey as [string, string, string, string | null];
       if (resource === 'stages') reduceQuery(queryKey, createStagesReducer(eventId), message);
       if (resource === 'clearance') reduceQuery(queryKey, createClearanceReducer(eventId), message);
       if (resource === 'incidents') {
-        reduceQuery(queryKey, createIncidentsReducer(eventId, stageId), message);
+        reduceQuery(queryKey, createIncidentsReducer(eventId, recordId), message);
+      }
+      if (resource === 'incidentDetail' && recordId === message.data.id) {
+        invalidateDetail(queryKey, message);
       }
     }
   }
 
   /** Messages carry no history, so an outdated detail is fetched again if it is on screen. */
-  function invalidateDetail(incident: Incident): void {
-    const queryKey = queryKeys.incidentDetail(incident.eventId, incident.id);
+  function invalidateDetail(queryKey: QueryKey, { data }: CacheMessage): void {
     const detail = queryClient.getQueryData<IncidentDetail>(queryKey);
-    if (detail && detail.version < incident.version) {
+    if (detail && 'version' in data && detail.version < data.version) {
       void queryClient.invalidateQueries({ queryKey });
     }
   }
@@ -74,7 +76,6 @@ export function createEventCache(queryClient: QueryClient): EventCache {
       messages.emit(message);
       reduceQuery(queryKeys.events(), reduceEvents, message);
       reduceEventQueries(message);
-      if (message.type === 'incident.updated') invalidateDetail(message.data);
     },
     async fetchAndReplay<Data>(fetchData: () => Promise<Data>, reduce: MessageReducer<Data>) {
       const received: CacheMessage[] = [];
