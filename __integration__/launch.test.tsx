@@ -1,3 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
 import { EVENT_ID, STAGE_ID } from './support/factories';
 import { advanceTime, renderApp } from './support/renderApp';
 
@@ -8,6 +11,15 @@ test('the app reopens on the last stage and subscribes to it', async () => {
     url: `wss://api.test/live?eventId=${EVENT_ID}&stageId=${STAGE_ID}`,
     token: 'session-token',
   });
+});
+
+test('the app reopens on the last stage after its cache is discarded', async () => {
+  await renderApp({
+    startScreen: 'stageMap',
+    beforeLaunch: () => AsyncStorage.removeItem('queryCache'),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
 });
 
 test('the app polls for incidents while the socket stays silent', async () => {

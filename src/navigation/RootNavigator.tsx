@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -11,7 +12,7 @@ import { useServices } from '../context/ServicesContext';
 import { AlertHost } from '../features/alerts/AlertHost';
 import { useOptionalOpenEvent } from '../hooks/events/useOpenEvent';
 import { colors } from '../theme';
-import { buildEventStack, getOpenedStageId } from './navigationState';
+import { buildEventStack, getOpenedStageId, isEventStack } from './navigationState';
 import { RootStack } from './RootStack';
 
 const NAVIGATION_THEME: Theme = {
@@ -21,18 +22,23 @@ const NAVIGATION_THEME: Theme = {
 
 /** Keeps the navigation stack and the stored selection of event and stage in step. */
 export function RootNavigator(): ReactElement {
-  const { openEvent, selection } = useServices();
+  const { selection } = useServices();
   const navigationRef = useNavigationContainerRef();
   const eventId = useOptionalOpenEvent()?.id;
   const [initialState] = useState(() =>
-    eventId ? buildEventStack(openEvent.store.getState()) : undefined,
+    eventId ? buildEventStack(selection.store.getState().stageId) : undefined,
   );
 
   useEffect(() => {
     if (!eventId || !navigationRef.isReady()) return;
-    if (navigationRef.getRootState()?.routes.some(({ name }) => name === 'EventTabs')) return;
-    navigationRef.reset(buildEventStack({ openedStage: null }));
-  }, [eventId, navigationRef]);
+    if (isEventStack(navigationRef.getRootState())) return;
+    navigationRef.reset(buildEventStack(selection.store.getState().stageId));
+  }, [eventId, navigationRef, selection]);
+
+  // Without a cache the event loads after the start, and its stored stage must last until then.
+  function handleStateChange(state: NavigationState | undefined): void {
+    if (isEventStack(state)) selection.setOpenedStage(getOpenedStageId(state));
+  }
 
   return (
     <NavigationContainer
@@ -40,7 +46,7 @@ export function RootNavigator(): ReactElement {
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}
       initialState={initialState}
-      onStateChange={(state) => selection.setOpenedStage(getOpenedStageId(state))}
+      onStateChange={handleStateChange}
     >
       <AlertHost>
         <SheetHost>

@@ -32,6 +32,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
  */
 const REPORTING_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
 
+/** From iOS 26 a swipe anywhere goes back, so panning a map would leave it and end its alerts. */
+const MAP_OPTIONS = { gestureEnabled: false } as const;
+
 export function RootStack(): ReactElement {
   const { user } = useSession();
   const openEvent = useOptionalOpenEvent();
@@ -54,13 +57,10 @@ export function RootStack(): ReactElement {
           <Stack.Screen
             name="EventTabs"
             component={EventTabs}
+            options={MAP_OPTIONS}
             listeners={{ beforeRemove: closeEvent }}
           />
-          <Stack.Screen
-            name="StageMap"
-            component={StageMapScreen}
-            options={{ gestureEnabled: false }}
-          />
+          <Stack.Screen name="StageMap" component={StageMapScreen} options={MAP_OPTIONS} />
           <Stack.Screen name="StageIncidents" component={StageIncidentsScreen} />
           <Stack.Screen
             name="QuickReport"

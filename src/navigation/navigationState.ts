@@ -1,15 +1,18 @@
 import type { NavigationState } from '@react-navigation/native';
 
-import type { OpenEventState } from '../services/cache/openEvent';
 import type { RootStackParamList } from './routes';
 
 type StackState = { routes: { name: keyof RootStackParamList; params?: object }[] };
 
 /** The stack that shows the open event and the opened stage. */
-export function buildEventStack({ openedStage }: Pick<OpenEventState, 'openedStage'>): StackState {
+export function buildEventStack(stageId: string | null): StackState {
   const routes: StackState['routes'] = [{ name: 'Events' }, { name: 'EventTabs' }];
-  if (openedStage) routes.push({ name: 'StageMap', params: { stageId: openedStage.id } });
+  if (stageId) routes.push({ name: 'StageMap', params: { stageId } });
   return { routes };
+}
+
+export function isEventStack(state: NavigationState | undefined): boolean {
+  return state?.routes.some(({ name }) => name === 'EventTabs') ?? false;
 }
 
 /** A stage stays opened, and tracked, while other screens cover its map. */
