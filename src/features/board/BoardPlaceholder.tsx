@@ -61,7 +61,7 @@ export function BoardPlaceholder({ board }: Props): ReactElement {
       >
         {role === 'HQ' && (
           <Button
-            label="Add a stage"
+            label="Add stage"
             icon="add"
             onPress={() => navigation.navigate('StageForm', {})}
           />
