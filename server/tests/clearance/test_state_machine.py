@@ -1,5 +1,7 @@
 """Compares the server with a model of the clearance rules, over random sequences of calls."""
 
+from datetime import datetime
+
 from hypothesis import settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
@@ -15,6 +17,7 @@ from tests.clearance.driver import ClearanceDriver
 
 ACTIVE_STATES = ("requested", "approved")
 ROLE_BY_STEP = {"approve_request": "HQ", "reject_request": "HQ", "acknowledge_release": "0"}
+STEP_TIME_FIELDS = ("requestedAt", "approvedAt", "releasedAt")
 # Counted from the newest record, which most calls should target.
 offsets = st.sampled_from([0, 0, 0, 1])
 
@@ -76,6 +79,10 @@ class ClearanceMachine(RuleBasedStateMachine):
         if role != ROLE_BY_STEP[step]:
             assert getattr(self.driver, step)(self.requests[-1], role).status_code == 403
 
+    @rule(role=st.sampled_from(["HQ", "0"]))
+    def request_release_with_wrong_role(self, role):
+        assert self.driver.request_release(role).status_code == 403
+
     @rule(status=st.sampled_from(["live", "closed"]))
     def set_stage_status(self, status):
         self.driver.set_stage_status(status)
@@ -131,11 +138,16 @@ class ClearanceMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_one_active_request_at_most(self):
-        assert len(self.active_requests) <= 1
+        requests = self.driver.get_clearance()["requests"]
+        assert sum(request["state"] in ACTIVE_STATES for request in requests) <= 1
 
     @invariant()
-    def check_cleared_stage_has_a_release(self):
-        assert self.status != "cleared" or self.requests[-1]["state"] == "released"
+    def check_cleared_stage_has_three_steps_in_order(self):
+        if self.driver.get_stage()["status"] != "cleared":
+            return
+        request = self.driver.get_clearance()["requests"][-1]
+        times = [datetime.fromisoformat(request[field]) for field in STEP_TIME_FIELDS]
+        assert times == sorted(times)
 
 
 def test_server_follows_the_clearance_rules(factory):
