@@ -66,6 +66,17 @@ test('the release banner disappears when HQ withdraws the approval', async ({
   await expect(page.getByText('SS1: HQ withdrew the approval')).toBeVisible();
 });
 
+test('a hazard ahead stays visible on the release banner', async ({ rally, openPhone }) => {
+  await rally.fileIncident({ type: 'debris', km: 2.1 });
+  await approveNewRequest(rally, await rally.addStage());
+  const zeroCar = await openPhone({ rally, role: '0', stage: rally.stage, km: 1.7 });
+
+  await zeroCar.driveTo(1.9);
+
+  const banner = zeroCar.page.getByRole('alertdialog', { name: 'SS2 is released' });
+  await expect(banner.getByText(/^Debris .*\d+ m/)).toBeVisible();
+});
+
 test('HQ closes a cleared stage from the warning about a Critical incident', async ({
   rally,
   openPhone,

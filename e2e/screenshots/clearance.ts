@@ -12,6 +12,10 @@ async function openClearance(openPhone, rally, role, options = {}) {
   return phone;
 }
 
+function waitForAcknowledgeButton({ page }) {
+  return expect(page.getByRole('button', { name: 'Acknowledge' })).toBeEnabled();
+}
+
 test('request', async ({ rally, openPhone }) => {
   const racb = await openClearance(openPhone, rally, 'RACB');
   await racb.capture('racb-idle');
@@ -55,8 +59,10 @@ test('cleared', async ({ rally, openPhone }) => {
   await crew.capture('cleared');
   await crew.setSignal(false);
   await crew.capture('cleared-offline');
+  const hq = await openClearance(openPhone, rally, 'HQ');
+  await hq.capture('hq-cleared');
   await rally.fileIncident(CRASH);
-  await (await openClearance(openPhone, rally, 'HQ')).capture('hq-not-clear');
+  await hq.capture('hq-not-clear');
   await (await openPhone({ rally, role: '0', stage: rally.stage, km: 0 })).capture('not-clear-bar');
 });
 
@@ -65,13 +71,28 @@ test('release banner', async ({ rally, openPhone }) => {
   await approveNewRequest(rally);
   const zeroCar = await openPhone({ rally, role: '0' });
   await expect(zeroCar.page.getByRole('alertdialog', { name: 'SS1 is released' })).toBeVisible();
+  await waitForAcknowledgeButton(zeroCar);
   await zeroCar.capture('release', ALL_SIZES);
   await zeroCar.setSignal(false);
   await zeroCar.capture('release-offline');
   const onStage = await openPhone({ rally, role: '0', stage: rally.stage, km: 0 });
+  await waitForAcknowledgeButton(onStage);
   await onStage.capture('release-on-stage', ['phone', 'small']);
   await rally.fileIncident(CRASH);
   await onStage.capture('release-blocked');
+});
+
+test('release of another stage while driving', async ({ rally, openPhone }) => {
+  await rally.fileIncident(SPECTATORS);
+  await clearStage(rally);
+  await approveNewRequest(rally, await rally.addStage());
+  const zeroCar = await openPhone({ rally, role: '0', stage: rally.stage, km: 1.7 });
+  await zeroCar.driveTo(1.9);
+  await waitForAcknowledgeButton(zeroCar);
+  await zeroCar.capture('release-with-hazard', ['phone', 'small']);
+  await rally.fileIncident(CRASH);
+  await expect(zeroCar.page.getByText('SS1 is not clear')).toBeVisible();
+  await zeroCar.capture('release-with-bar', ['phone', 'small']);
 });
 
 test('loading and error', async ({ rally, openPhone }) => {

@@ -1,9 +1,9 @@
 import { unwrap } from '../../src/services/api/client';
 import type { Rally } from './rally';
 
-export async function requestRelease(rally: Rally, note?: string) {
+export async function requestRelease(rally: Rally, note?: string, stage = rally.stage) {
   const { api } = await rally.getMember('RACB');
-  return unwrap(api.POST('/clearance', { body: { stageId: rally.stage.id, note } }));
+  return unwrap(api.POST('/clearance', { body: { stageId: stage.id, note } }));
 }
 
 export function decideRelease(rally: Rally, requestId: string, approved: boolean, note?: string) {
@@ -11,8 +11,8 @@ export function decideRelease(rally: Rally, requestId: string, approved: boolean
   return unwrap(rally.hq.api.POST('/clearance/{requestId}/decide', request));
 }
 
-export async function approveNewRequest(rally: Rally) {
-  return decideRelease(rally, (await requestRelease(rally)).id, true);
+export async function approveNewRequest(rally: Rally, stage = rally.stage) {
+  return decideRelease(rally, (await requestRelease(rally, undefined, stage)).id, true);
 }
 
 export async function clearStage(rally: Rally) {

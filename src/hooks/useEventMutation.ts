@@ -1,13 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
-import { getErrorCode } from '../lib/errors';
 import type { CacheMessage } from '../services/cache/messageReducers';
 
 /**
  * A call that changes the open event. `sendChange` resolves to the change as a message. The event
- * is fetched again when the socket may not report the side effects, or the server disagreed with
- * the cached state.
+ * is fetched again when the socket may not report the side effects, and after any error: a refusal
+ * can mean that the cache is stale, and a call without a response may have taken effect.
  */
 export function useEventMutation<Variables>(
   sendChange: (variables: Variables) => Promise<CacheMessage>,
@@ -18,7 +17,7 @@ export function useEventMutation<Variables>(
     onSuccess: (message) => eventCache.applyMessage(message),
     onSettled(_message, error) {
       const isConnected = connection.store.getState().status === 'connected';
-      if (!isConnected || getErrorCode(error) === 'invalid_state') connection.refresh();
+      if (error || !isConnected) connection.refresh();
     },
   });
 }

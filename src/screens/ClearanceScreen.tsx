@@ -22,7 +22,9 @@ export function ClearanceScreen({
   if (!stage) return <MissingStage onBack={navigation.goBack} />;
 
   return (
+    // A tapped alert changes the stage of this screen, which must not inherit a typed note.
     <Screen
+      key={stage.id}
       header={
         <PageHeader
           title="Clearance"

@@ -15,14 +15,21 @@ const ICON_BY_TOPIC = {
   role: 'person',
 } as const;
 
-type Props = { alert: EventAlert; otherCount: number; onDismiss: () => void };
+type Props = {
+  alert: EventAlert;
+  otherCount: number;
+  /** Called when a tap opens the alert's subject. */
+  onOpen?: () => void;
+  onDismiss: () => void;
+};
 
-export function AlertBar({ alert, otherCount, onDismiss }: Props): ReactElement {
+export function AlertBar({ alert, otherCount, onOpen, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { incidentId, stageId } = alert;
 
   function openSubject(): void {
+    onOpen?.();
     if (incidentId) navigation.navigate('IncidentDetail', { incidentId });
     else if (stageId) navigation.navigate('Clearance', { stageId });
   }

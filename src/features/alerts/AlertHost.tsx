@@ -6,6 +6,7 @@ import { IsUnderDarkBarContext } from '../../components/ui';
 import { useCurrentRoute } from '../../hooks/useCurrentRoute';
 import { useEventAlerts } from '../../hooks/useEventAlerts';
 import { useNotificationTaps } from '../../hooks/useNotificationTaps';
+import type { EventAlert } from '../../services/eventAlerts/types';
 import { ReleaseBanner } from '../clearance/ReleaseBanner';
 import { usePendingRelease } from '../clearance/usePendingRelease';
 import { AlertBar } from './AlertBar';
@@ -15,7 +16,8 @@ type Props = { children: ReactNode };
 
 /**
  * Shows the open event's alerts on every screen: a bar that pushes `children` down instead of
- * covering them, and the 0 car's full-screen release banner.
+ * covering them, and the 0 car's full-screen release banner. The bar stays above that banner, so
+ * that the release of one stage never hides a warning about another.
  */
 export function AlertHost({ children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -24,34 +26,46 @@ export function AlertHost({ children }: Props): ReactElement {
   const pendingRelease = usePendingRelease();
   useNotificationTaps();
 
-  useEffect(() => {
-    dismissAlerts(alerts.filter((alert) => isShownByRoute(alert, route)));
-  }, [alerts, dismissAlerts, route]);
-
   const canInterrupt = route !== undefined && !isReportingRoute(route);
-  const barAlerts = canInterrupt ? alerts.filter((alert) => !isShownByRoute(alert, route)) : [];
-  const [barAlert] = barAlerts;
-  const hasBar = barAlert !== undefined;
   const release = canInterrupt ? pendingRelease : null;
+  const isCovered = release !== null;
+
+  useEffect(() => {
+    if (!isCovered) dismissAlerts(alerts.filter((alert) => isShownByRoute(alert, route)));
+  }, [alerts, dismissAlerts, isCovered, route]);
+
+  const isOnScreen = (alert: EventAlert): boolean =>
+    release ? alert.stageId === release.stage.id : isShownByRoute(alert, route);
+  const [barAlert, ...otherAlerts] = canInterrupt
+    ? alerts.filter((alert) => !isOnScreen(alert))
+    : [];
+  const hasBar = barAlert !== undefined;
   const contentInsets = useMemo(() => (hasBar ? { ...insets, top: 0 } : insets), [hasBar, insets]);
+  const bar = hasBar && (
+    <AlertBar
+      alert={barAlert}
+      otherCount={otherAlerts.length}
+      onOpen={release?.onMinimise}
+      onDismiss={() => dismissAlerts([barAlert])}
+    />
+  );
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={release !== null} collapsable={false} style={styles.fill}>
-        {hasBar && (
-          <AlertBar
-            alert={barAlert}
-            otherCount={barAlerts.length - 1}
-            onDismiss={() => dismissAlerts([barAlert])}
-          />
-        )}
+      <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
+        {!isCovered && bar}
         <SafeAreaInsetsContext value={contentInsets}>
-          <IsUnderDarkBarContext value={hasBar || release !== null}>
-            {children}
-          </IsUnderDarkBarContext>
+          <IsUnderDarkBarContext value={hasBar || isCovered}>{children}</IsUnderDarkBarContext>
         </SafeAreaInsetsContext>
       </View>
-      {release && <ReleaseBanner key={release.request.id} {...release} />}
+      {release && (
+        <View style={StyleSheet.absoluteFill}>
+          {bar}
+          <SafeAreaInsetsContext value={contentInsets}>
+            <ReleaseBanner key={release.request.id} {...release} isBelowAlertBar={hasBar} />
+          </SafeAreaInsetsContext>
+        </View>
+      )}
     </View>
   );
 }

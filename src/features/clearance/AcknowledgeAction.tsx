@@ -1,13 +1,22 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useEffect, useState } from 'react';
 
 import { Banner, Button } from '../../components/ui';
 import { useAcknowledgeRelease } from '../../hooks/clearance/useClearanceActions';
 import { getErrorText } from '../../lib/errorText';
 
+/** The button appears unprompted, so a tap in this time was meant for what was there before. */
+const ENABLE_DELAY_MS = 700;
+
 type Props = { requestId: string; variant: ComponentProps<typeof Button>['variant'] };
 
 export function AcknowledgeAction({ requestId, variant }: Props): ReactElement {
   const { error, isPending, mutate } = useAcknowledgeRelease(requestId);
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <>
@@ -16,6 +25,7 @@ export function AcknowledgeAction({ requestId, variant }: Props): ReactElement {
         label="Acknowledge"
         variant={variant}
         size="gloved"
+        isDisabled={!isEnabled}
         isPending={isPending}
         onPress={() => mutate()}
       />

@@ -5,17 +5,19 @@ import { IconTile, Row, RowGroup } from '../../components/ui';
 import { useClearance } from '../../hooks/clearance/useClearance';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useStages } from '../../hooks/stages/useStages';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useServerNow } from '../../hooks/useServerNow';
 import { getClearanceCardState } from './clearanceCardState';
 
 export function ClearanceCards(): ReactElement {
   const navigation = useNavigation();
   const { role } = useOpenEvent();
+  const isConfirmed = useConnectionStatus() === 'connected';
   const nowMs = useServerNow();
   const stages = useStages().data ?? [];
   const requests = useClearance().data?.requests ?? [];
   const cards = stages.flatMap(
-    (stage) => getClearanceCardState({ stage, requests, role, nowMs }) ?? [],
+    (stage) => getClearanceCardState({ stage, requests, role, isConfirmed, nowMs }) ?? [],
   );
 
   return (

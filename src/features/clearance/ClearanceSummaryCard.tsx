@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components/ui';
@@ -39,19 +39,19 @@ export function ClearanceSummaryCard({ stage, stageClearance }: Props): ReactEle
         </Text>
         <Text tone={secondaryTone}>{summary.message}</Text>
       </View>
-      {action === 'request' && <RequestAction stage={stage} isBlocked={isBlocked} />}
-      {(action === 'decide' || action === 'withdraw') && request && (
-        // The key drops the sheet and the error of a step that has since taken effect.
-        <DecisionAction
-          key={`${request.id} ${request.state}`}
-          request={request}
-          isBlocked={isBlocked}
-        />
-      )}
-      {action === 'acknowledge' && request && !isBlocked && (
-        <AcknowledgeAction requestId={request.id} variant="primary" />
-      )}
-      {action === 'closeStage' && <CloseStageAction stage={stage} />}
+      {/* The key drops the sheet, the note and the error that belong to an earlier request. */}
+      <Fragment key={request?.id}>
+        {action === 'request' && <RequestAction stage={stage} isBlocked={isBlocked} />}
+        {(action === 'decide' || action === 'withdraw') && request && (
+          <DecisionAction request={request} isBlocked={isBlocked} />
+        )}
+        {action === 'acknowledge' && request && !isBlocked && (
+          <AcknowledgeAction requestId={request.id} variant="primary" />
+        )}
+        {action === 'closeStage' && (
+          <CloseStageAction stage={stage} variant={tone === 'panel' ? 'onPanel' : 'dark'} />
+        )}
+      </Fragment>
     </Card>
   );
 }

@@ -6,15 +6,15 @@ import { useUpdateStage } from '../../hooks/stages/useUpdateStage';
 import { getErrorText } from '../../lib/errorText';
 import type { Stage } from '../../services/api/types';
 
-type Props = { stage: Stage };
+type Props = { stage: Stage; variant: 'dark' | 'onPanel' };
 
-export function CloseStageAction({ stage }: Props): ReactElement {
+export function CloseStageAction({ stage, variant }: Props): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { error, isPending, mutate } = useUpdateStage(stage.id);
 
   return (
     <>
-      <Button label="Close stage" variant="dark" onPress={() => setIsSheetVisible(true)} />
+      <Button label="Close stage" variant={variant} onPress={() => setIsSheetVisible(true)} />
       <ConfirmationSheet
         isVisible={isSheetVisible}
         title={`Close ${formatStageCode(stage)}?`}

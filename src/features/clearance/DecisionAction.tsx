@@ -30,7 +30,9 @@ export function DecisionAction({ request, isBlocked }: Props): ReactElement {
 
   return (
     <>
-      <ErrorText message={approval.error && getErrorText(approval.error)} isOnPanel />
+      {!isApproved && approval.error && (
+        <ErrorText message={getErrorText(approval.error)} isOnPanel />
+      )}
       <ButtonRow>
         <Button
           label={isApproved ? 'Withdraw approval' : 'Reject'}

@@ -15,6 +15,8 @@ type Props = {
   confirmLabel: string;
   isDestructive?: boolean;
   mutation: { isPending: boolean; error: Error | null };
+  /** Replaces the general text of the mutation's error. */
+  errorText?: string;
   onConfirm: (note: string) => void;
   onClose: () => void;
 };
@@ -25,6 +27,7 @@ export function NoteSheet({
   maxLength,
   requiredMessage,
   mutation,
+  errorText,
   onConfirm,
   ...sheetProps
 }: Props): ReactElement {
@@ -34,7 +37,7 @@ export function NoteSheet({
     <ConfirmationSheet
       {...sheetProps}
       isPending={mutation.isPending}
-      error={mutation.error && getErrorText(mutation.error)}
+      error={mutation.error && (errorText ?? getErrorText(mutation.error))}
       onConfirm={() => void handleSubmit(({ note }) => onConfirm(note.trim()))()}
     >
       <Controller

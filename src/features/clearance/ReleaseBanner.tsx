@@ -7,7 +7,9 @@ import { formatLength, joinDetails } from '../../helpers/format';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useStartReport } from '../../hooks/reports/useStartReport';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import type { Stage } from '../../services/api/types';
 import { colors, CONTENT_MAX_WIDTH_DP, radius, spacing, touchTarget } from '../../theme';
+import { HazardBanner } from '../alerts/HazardBanner';
 import { REPORT_BUTTON_MARGIN_DP, ReportButton } from '../stageMap/ReportButton';
 import { AcknowledgeAction } from './AcknowledgeAction';
 import { getReleaseBannerState } from './releaseBannerState';
@@ -16,6 +18,8 @@ import type { PendingRelease } from './usePendingRelease';
 
 /** On a shorter screen the emblem is left out, so that the hazards stay in view. */
 const EMBLEM_MIN_HEIGHT_DP = 700;
+
+type Props = PendingRelease & { isBelowAlertBar: boolean };
 
 /**
  * The 0 car's full-screen notice of an approved request. While a stage is opened, Report keeps its
@@ -26,10 +30,11 @@ export function ReleaseBanner({
   request,
   openedStage,
   onMinimise,
-}: PendingRelease): ReactElement {
+  isBelowAlertBar,
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - (openedStage ? touchTarget.report : 0);
-  const hasEmblem = freeHeight >= EMBLEM_MIN_HEIGHT_DP;
+  const hasEmblem = freeHeight >= EMBLEM_MIN_HEIGHT_DP && !isBelowAlertBar;
   const { timezone } = useOpenEvent();
   const status = useConnectionStatus();
   const banner = getReleaseBannerState({ stage, request, status, timezone });
@@ -37,12 +42,18 @@ export function ReleaseBanner({
   useBackButton(onMinimise);
   useEffect(() => Keyboard.dismiss(), []);
 
+  function reportIncident(reportStage: Stage): void {
+    // The banner would otherwise return after Send and cover the report's delivery state.
+    onMinimise();
+    startReport(reportStage);
+  }
+
   return (
     <View
       role="alertdialog"
       aria-label={banner.title}
       style={[
-        StyleSheet.absoluteFill,
+        styles.fill,
         {
           backgroundColor: colors[banner.tone],
           paddingTop: insets.top,
@@ -50,13 +61,16 @@ export function ReleaseBanner({
         },
       ]}
     >
-      <IconButton
-        icon="chevron-down"
-        label="Minimise"
-        variant="inverse"
-        onPress={onMinimise}
-        style={styles.minimise}
-      />
+      <View style={styles.header}>
+        <HazardBanner style={styles.fill} />
+        <IconButton
+          icon="chevron-down"
+          label="Minimise"
+          variant="inverse"
+          onPress={onMinimise}
+          style={styles.minimise}
+        />
+      </View>
       <ScrollView contentContainerStyle={[styles.column, styles.content]}>
         <View aria-live="assertive" style={styles.summary}>
           {hasEmblem && (
@@ -91,7 +105,7 @@ export function ReleaseBanner({
         )}
         {openedStage && (
           <View style={styles.report}>
-            <ReportButton onPress={() => startReport(openedStage)} />
+            <ReportButton onPress={() => reportIncident(openedStage)} />
           </View>
         )}
       </View>
@@ -102,12 +116,15 @@ export function ReleaseBanner({
 const EMBLEM_SIZE_DP = 132;
 
 const styles = StyleSheet.create({
-  minimise: {
-    alignSelf: 'flex-end',
-    marginRight: spacing.sm,
-    width: touchTarget.gloved,
-    height: touchTarget.gloved,
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
   },
+  minimise: { width: touchTarget.gloved, height: touchTarget.gloved },
   column: {
     width: '100%',
     maxWidth: CONTENT_MAX_WIDTH_DP,

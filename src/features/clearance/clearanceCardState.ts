@@ -10,7 +10,14 @@ export type ClearanceCardState = {
   subtitle: string;
 };
 
-type ClearanceCardInput = { stage: Stage; requests: ClearanceRequest[]; role: Role; nowMs: number };
+type ClearanceCardInput = {
+  stage: Stage;
+  requests: ClearanceRequest[];
+  role: Role;
+  /** The cached data is known to be current. */
+  isConfirmed: boolean;
+  nowMs: number;
+};
 
 const NEXT_STEPS = {
   requested: { role: 'HQ', name: 'HQ' },
@@ -19,7 +26,7 @@ const NEXT_STEPS = {
 
 /** Returns the card of a stage whose release is under way or no longer holds. */
 export function getClearanceCardState(input: ClearanceCardInput): ClearanceCardState | null {
-  const { stage, requests, role, nowMs } = input;
+  const { stage, requests, role, isConfirmed, nowMs } = input;
   const { phase, isBlocked, latestRequest } = getStageClearance(stage, requests);
   const code = formatStageCode(stage);
   const stageId = stage.id;
@@ -29,6 +36,10 @@ export function getClearanceCardState(input: ClearanceCardInput): ClearanceCardS
     return { stageId, variant: 'danger', title, subtitle: 'A Critical incident is unresolved' };
   }
   if (phase === 'idle' || phase === 'cleared' || !latestRequest) return null;
+  if (phase === 'approved' && !isConfirmed) {
+    const title = `${code} release can’t be confirmed`;
+    return { stageId, variant: 'plain', title, subtitle: 'Check by radio' };
+  }
 
   const isOwnTurn = role === NEXT_STEPS[phase].role;
   const waitMs = nowMs - Date.parse(latestRequest.approvedAt ?? latestRequest.requestedAt);

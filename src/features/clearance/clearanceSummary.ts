@@ -1,4 +1,5 @@
 import { formatQuote, REJECTION_LABELS, type StageClearance } from '../../helpers/clearance';
+import { CLEARED_STATE_TEXTS } from '../../helpers/clearedStage';
 import { formatAge, joinDetails } from '../../helpers/format';
 import type { Role } from '../../services/api/types';
 
@@ -81,18 +82,18 @@ function summariseApproved(input: ClearanceSummaryInput): ClearanceSummary {
 
 function summariseCleared(input: ClearanceSummaryInput): ClearanceSummary {
   const { role, isBlocked, isConfirmed } = input;
+  const action = role === 'HQ' ? 'closeStage' : null;
   if (isBlocked) {
-    const action = role === 'HQ' ? 'closeStage' : null;
     const title = 'Stage is not clear';
     return { tone: 'danger', overline: 'Do not start', title, message: HOLD_MESSAGE, action };
   }
-  if (!isConfirmed) return { ...UNCONFIRMED, overline: 'Last known: cleared', action: null };
+  if (!isConfirmed) return { ...UNCONFIRMED, overline: 'Last known: cleared', action };
   return {
     tone: 'success',
     overline: 'All three steps done',
     title: 'Stage cleared',
-    message: 'Cleared: cars may start. Stay off the road.',
-    action: null,
+    message: CLEARED_STATE_TEXTS.confirmed,
+    action,
   };
 }
 

@@ -21,12 +21,14 @@ export function useDecideRelease(requestId: string): EventMutation<ClearanceDeci
 }
 
 export function useAcknowledgeRelease(requestId: string): EventMutation<void> {
-  const { api } = useServices();
+  const { api, connection } = useServices();
   const params = { path: { requestId } };
-  return useEventMutation(async () => ({
-    type: 'clearance.updated',
-    data: await unwrap(api.POST('/clearance/{requestId}/ack', { params })),
-  }));
+  return useEventMutation(async () => {
+    const data = await unwrap(api.POST('/clearance/{requestId}/ack', { params }));
+    // The response lacks the cleared stage, and the socket may have failed without closing.
+    connection.refresh();
+    return { type: 'clearance.updated', data };
+  });
 }
 
 export function useOverrideBlock(stageId: string): EventMutation<ClearanceOverrideCreate> {

@@ -1,4 +1,9 @@
-import { formatQuote, getStageClearance, REJECTION_LABELS } from '../../helpers/clearance';
+import {
+  formatQuote,
+  getStageClearance,
+  getStageRequests,
+  REJECTION_LABELS,
+} from '../../helpers/clearance';
 import { formatStageCode } from '../../helpers/labels';
 import { isControlRole } from '../../helpers/roles';
 import type { Clearance, Role, Stage } from '../api/types';
@@ -6,6 +11,8 @@ import type { EventAlert } from './types';
 
 /** How long a rejection or an override counts as news, for a phone that was offline. */
 const RECENT_DECISION_MS = 10 * 60_000;
+/** How long after its acknowledgement the 0 car can still be at the start or on the stage. */
+const RECENT_RELEASE_MS = 30 * 60_000;
 
 type ClearanceAlertInput = {
   role: Role;
@@ -16,7 +23,7 @@ type ClearanceAlertInput = {
   nowMs: number;
 };
 
-type AlertContent = Pick<EventAlert, 'key' | 'kind' | 'title' | 'body'>;
+type AlertContent = Pick<EventAlert, 'key' | 'kind' | 'title' | 'body'> & { isUrgent?: boolean };
 
 function getStateAlert(input: ClearanceAlertInput): AlertContent | null {
   const { role, stage, clearance, isConfirmed } = input;
@@ -26,7 +33,9 @@ function getStateAlert(input: ClearanceAlertInput): AlertContent | null {
 
   if (isReleased && isBlocked && (isControlRole(role) || role === '0')) {
     const title = `${code} is not clear`;
-    return { key: 'blocked', kind: 'hazard', title, body: 'Critical incident. Hold the cars.' };
+    const body = 'Critical incident. Hold the cars.';
+    // The version changes with the blocking incidents, so a further one is announced too.
+    return { key: `blocked:${stage.version}`, kind: 'hazard', title, body, isUrgent: true };
   }
   if (phase === 'requested' && role === 'HQ') {
     const body = formatQuote(latestRequest?.note ?? null) ?? 'RACB is waiting for your decision.';
@@ -41,24 +50,33 @@ function getStateAlert(input: ClearanceAlertInput): AlertContent | null {
   return null;
 }
 
+/** Needs current data, because an acknowledgement arrives just before its cleared stage. */
+function getEndedReleaseAlert(input: ClearanceAlertInput): AlertContent | null {
+  const { role, stage, clearance, isConfirmed, nowMs } = input;
+  const { phase, latestRequest: request } = getStageClearance(stage, clearance.requests);
+  if (role !== '0' || !isConfirmed || phase !== 'idle' || !request?.releasedAt) return null;
+  if (nowMs - Date.parse(request.releasedAt) >= RECENT_RELEASE_MS) return null;
+  const title = `${formatStageCode(stage)} is no longer cleared`;
+  const body = 'HQ ended the release. Check by radio.';
+  return { key: `ended:${request.id}`, kind: 'hazard', title, body, isUrgent: true };
+}
+
 function getDecisionAlerts({ role, stage, clearance, nowMs }: ClearanceAlertInput): AlertContent[] {
   const isRecent = (time: string): boolean => nowMs - Date.parse(time) < RECENT_DECISION_MS;
   const code = formatStageCode(stage);
   const alerts: AlertContent[] = [];
 
-  const request = getStageClearance(stage, clearance.requests).latestRequest;
-  const isAffected = role === 'RACB' || (role === '0' && request?.approvedAt);
-  if (
-    isAffected &&
-    request?.rejectionReason &&
-    request.rejectedAt &&
-    isRecent(request.rejectedAt)
-  ) {
+  // The 0 car only knows of approved requests, so a new request does not end its notice.
+  const request = getStageRequests(stage, clearance.requests)
+    .filter(({ approvedAt }) => role === 'RACB' || (role === '0' && approvedAt))
+    .pop();
+  if (request?.rejectionReason && request.rejectedAt && isRecent(request.rejectedAt)) {
     alerts.push({
       key: `rejected:${request.id}`,
       kind: 'incident',
       title: `${code}: ${REJECTION_LABELS[request.rejectionReason]}`,
       body: formatQuote(request.decisionNote) ?? 'The stage is not released.',
+      isUrgent: role === '0',
     });
   }
 
@@ -72,13 +90,13 @@ function getDecisionAlerts({ role, stage, clearance, nowMs }: ClearanceAlertInpu
 
 export function getClearanceAlerts(input: ClearanceAlertInput): EventAlert[] {
   const stageId = input.stage.id;
-  return [getStateAlert(input), ...getDecisionAlerts(input)]
+  return [getStateAlert(input), getEndedReleaseAlert(input), ...getDecisionAlerts(input)]
     .filter((content) => content !== null)
     .map((content) => ({
       ...content,
       key: `${stageId}:${content.key}`,
       topic: 'clearance',
       stageId,
-      isUrgent: content.kind === 'hazard',
+      isUrgent: content.isUrgent ?? false,
     }));
 }
