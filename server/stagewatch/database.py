@@ -14,7 +14,8 @@ CONNECT_TIMEOUT_S = 5
 
 CONNECTION_PARAMETERS = {
     "connect_timeout": str(CONNECT_TIMEOUT_S),
-    "options": "-c timezone=UTC",
+    # The timeouts free the threads that wait for a stage lock, and the lock of a lost host.
+    "options": "-c timezone=UTC -c lock_timeout=10s -c idle_in_transaction_session_timeout=60s",
     # Detect an unreachable database within 10 s, before clients trust a silent listener for long.
     "keepalives_idle": "4",
     "keepalives_interval": "2",

@@ -3,6 +3,7 @@
 import hashlib
 import logging
 import os
+import struct
 from io import BytesIO
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -21,6 +22,15 @@ MAX_PIXEL_COUNT = 50_000_000
 MAX_STORED_SIZE = (2560, 2560)
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
+# Pillow has no common base class for damaged pixel data and damaged EXIF tags.
+DECODING_ERRORS = (
+    OSError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    struct.error,
+    Image.DecompressionBombError,
+)
 
 
 def derive_photo_key(incident_id: UUID, content: bytes) -> str:
@@ -36,7 +46,7 @@ def convert_to_jpeg(content: bytes) -> bytes:
                 raise Image.DecompressionBombError(f"The photo exceeds {MAX_PIXEL_COUNT} pixels")
             image.thumbnail(MAX_STORED_SIZE)
             upright_image = ImageOps.exif_transpose(image).convert("RGB")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except DECODING_ERRORS as error:
         message = f"photo must be a complete JPEG, PNG or WebP of at most {MAX_PIXEL_COUNT} pixels"
         raise ApiError(ErrorCode.INVALID_PHOTO, message) from error
     output = BytesIO()

@@ -74,6 +74,16 @@ def test_invalid_photo_is_refused_and_not_stored(crew, incident, content):
     assert_error(download_photo(crew, incident), 404, "not_found")
 
 
+def test_exif_tag_of_the_wrong_type_is_refused(crew, incident):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "Text"
+    # Renumbers the Artist tag (0x013B) to XResolution (0x011A), which must be a number.
+    content = encode_image(exif=exif.tobytes().replace(b"\x01\x3b", b"\x01\x1a"))
+
+    assert_error(upload_photo(crew, incident, content), 422, "invalid_photo")
+
+
 def test_photo_over_15_mb_is_refused(crew, incident):
     content = encode_image().ljust(15 * 1024 * 1024 + 1, b"\0")
 
