@@ -123,7 +123,7 @@ test('add a stage', async ({ openPhone }) => {
   await page.getByRole('switch').click();
   await rally.addStage();
   await getButton(page, 'Save stage').click();
-  await page.getByText(/already has this number/).waitFor();
+  await page.getByText('Already in use').waitFor();
   await phone.capture('stage-number-taken');
 });
 

@@ -1,31 +1,19 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fonts, radius, spacing, touchTarget, typography } from '../../theme';
-import { ErrorText } from './ErrorText';
+import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type Props = Omit<TextInputProps, 'style'> & {
-  label: string;
-  /** Keeps `label` for screen readers only. */
-  isLabelHidden?: boolean;
-  error?: string | null;
-  hint?: string;
-  icon?: IconName;
-  /** Shows the length of `value` against `maxLength`. */
-  hasCounter?: boolean;
-  isGloved?: boolean;
-  style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
-};
+type Props = Omit<TextInputProps, 'style'> &
+  FieldProps & {
+    icon?: IconName;
+    /** Shows the length of `value` against `maxLength`. */
+    hasCounter?: boolean;
+    isGloved?: boolean;
+    ref?: Ref<TextInput>;
+  };
 
 export function TextField({
   label,
@@ -42,14 +30,21 @@ export function TextField({
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const { value = '', maxLength, multiline } = inputProps;
+  const counter = hasCounter && (
+    <Text variant="caption" tone="secondary" isTabular style={styles.counter}>
+      {`${value.length}/${maxLength}`}
+    </Text>
+  );
 
   return (
-    <View style={[styles.field, style]}>
-      {!isLabelHidden && (
-        <Text variant="label" tone="secondary" aria-hidden>
-          {label}
-        </Text>
-      )}
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      error={error}
+      hint={hint}
+      footer={counter}
+      style={style}
+    >
       <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
         {icon && <Icon name={icon} color={colors.textSecondary} />}
         <TextInput
@@ -69,25 +64,13 @@ export function TextField({
           style={[styles.input, isGloved && styles.glovedInput, multiline && styles.multilineInput]}
         />
       </View>
-      <ErrorText message={error} />
-      {hint && !error ? (
-        <Text variant="caption" tone="secondary">
-          {hint}
-        </Text>
-      ) : null}
-      {hasCounter && (
-        <Text variant="caption" tone="secondary" isTabular style={styles.counter}>
-          {`${value.length}/${maxLength}`}
-        </Text>
-      )}
-    </View>
+    </Field>
   );
 }
 
 const BORDER_WIDTH_DP = 2;
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,7 @@ export { ConnectionChip } from './ConnectionChip';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { ErrorText } from './ErrorText';
+export { Field, type FieldProps } from './Field';
 export { FilterChip } from './FilterChip';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -10,7 +10,7 @@ import { getErrorText } from '../../lib/errorText';
 import type { Role } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { DateTimeField } from '../setup/DateTimeField';
-import { formatExpiry, getDefaultExpiry, getExpiryError } from './invites';
+import { getDefaultExpiry, getExpiryError } from './invites';
 import { RolePicker } from './RolePicker';
 
 type Props = { onCreated: () => void; onClose: () => void };
@@ -42,7 +42,7 @@ export function InviteSheet({ onCreated, onClose }: Props): ReactElement {
     <Sheet
       isVisible
       title="New invite"
-      subtitle={`For one person · expires ${formatExpiry(expiryField.value.toISOString(), event.timezone, nowMs)}`}
+      subtitle="One code per person."
       onClose={onClose}
       footer={
         <>
