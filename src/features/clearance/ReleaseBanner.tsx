@@ -62,7 +62,7 @@ export function ReleaseBanner({
       ]}
     >
       <View style={styles.header}>
-        <HazardBanner style={styles.fill} />
+        <HazardBanner style={styles.hazard} />
         <IconButton
           icon="chevron-down"
           label="Minimise"
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
   },
+  hazard: { flex: 1, marginVertical: spacing.sm },
   minimise: { width: touchTarget.gloved, height: touchTarget.gloved },
   column: {
     width: '100%',

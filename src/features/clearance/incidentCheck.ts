@@ -16,7 +16,10 @@ export function getIncidentCheck(incidents: Incident[], isConfirmed: boolean): I
       : `${formatCount(otherCount, 'other is', 'others are')} unresolved`;
 
   if (criticalCount > 0) {
-    const title = `${formatCount(criticalCount, 'Critical incident')} overridden`;
+    // A new incident can arrive before the stage update that reports the block.
+    const isOverridden = !unresolved.some(({ isClearanceBlocking }) => isClearanceBlocking);
+    const state = isOverridden ? 'overridden' : 'unresolved';
+    const title = `${formatCount(criticalCount, 'Critical incident')} ${state}`;
     return { icon: 'warning', tone: 'warning', title, subtitle };
   }
   if (!isConfirmed) {

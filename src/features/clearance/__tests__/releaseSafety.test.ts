@@ -78,3 +78,8 @@ it('names a Critical incident that an override covers', () => {
   const incident = buildIncident({ severity: 3, isClearanceBlocking: false });
   expect(getIncidentCheck([incident], true).title).toBe('1 Critical incident overridden');
 });
+
+it('does not call a Critical incident overridden when it arrives before its stage update', () => {
+  const incident = buildIncident({ severity: 3, isClearanceBlocking: true });
+  expect(getIncidentCheck([incident], true).title).toBe('1 Critical incident unresolved');
+});
