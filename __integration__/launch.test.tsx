@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { EVENT_ID, STAGE_ID } from './support/factories';
+import { FakeMapView } from './support/fakeViews';
 import { advanceTime, renderApp } from './support/renderApp';
 
 test('the app reopens on the last stage and subscribes to it', async () => {
@@ -18,6 +19,24 @@ test('the app reopens on the last stage after its cache is discarded', async () 
     startScreen: 'stageMap',
     beforeLaunch: () => AsyncStorage.removeItem('queryCache'),
   });
+
+  expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
+});
+
+test('Restart after a render error returns to the opened stage', async () => {
+  // React logs the error that the boundary catches.
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const MapView = jest.fn(() => {
+    throw new Error('render failure');
+  });
+  await renderApp({
+    startScreen: 'stageMap',
+    beforeLaunch: (device) => Object.assign(device, { MapView }),
+  });
+  logError.mockRestore();
+  MapView.mockImplementation(FakeMapView);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Restart' }));
 
   expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
 });

@@ -1,0 +1,66 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildEvent, buildIncident, buildUser, STAGE_ID } from './support/factories';
+import { advanceTime, renderApp } from './support/renderApp';
+
+const UNAUTHENTICATED_CLOSE_CODE = 4401;
+const NOT_MEMBER_CLOSE_CODE = 4403;
+const ROLE_CHANGED_CLOSE_CODE = 4409;
+
+async function closeSocket(device, code) {
+  act(() => device.getOpenSocket().emitClose(code));
+  await advanceTime(100);
+}
+
+async function signInAs(device, user) {
+  device.server.setRoute('POST /auth/request', () => undefined);
+  device.server.setRoute('POST /auth/verify', () => ({ token: 'new-token', user }));
+  fireEvent.changeText(screen.getByLabelText('Email'), user.email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '123456');
+  await advanceTime(100);
+}
+
+test('the next account sees no event of the previous one while its own list loads', async () => {
+  const { device } = await renderApp({ role: 'HQ', incidents: [buildIncident()] });
+  await closeSocket(device, UNAUTHENTICATED_CLOSE_CODE);
+  device.server.setRoute('GET /events', () => new Promise(() => undefined));
+
+  await signInAs(device, buildUser({ id: 'user-2' }));
+
+  expect(screen.getByText('Events')).toBeOnTheScreen();
+  expect(screen.queryByText(/Test Rally/, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a revoked member returns from the Stage map to Events', async () => {
+  const { device, data } = await renderApp({ startScreen: 'stageMap' });
+  data.events = [];
+
+  await closeSocket(device, NOT_MEMBER_CLOSE_CODE);
+
+  expect(screen.getByText('You’re no longer in Test Rally')).toBeOnTheScreen();
+});
+
+describe('when HQ becomes course crew', () => {
+  async function changeRole(startScreen) {
+    const { device, data } = await renderApp({ role: 'HQ', startScreen });
+    data.events = [buildEvent({ role: 'CC' })];
+    await closeSocket(device, ROLE_CHANGED_CLOSE_CODE);
+    await advanceTime(100);
+    return device;
+  }
+
+  test('the Live board gives way to the stages', async () => {
+    await changeRole('event');
+
+    expect(screen.queryByText('Live board')).toBeNull();
+    expect(screen.getByRole('button', { name: /^SS1 / })).toBeOnTheScreen();
+  });
+
+  test('the socket subscribes to the opened stage', async () => {
+    const device = await changeRole('stageMap');
+
+    expect(device.getOpenSocket().url).toContain(`stageId=${STAGE_ID}`);
+    expect(screen.getByText('Connected')).toBeOnTheScreen();
+  });
+});
