@@ -2,6 +2,7 @@ import type { ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { toAuthorizationHeader } from '../../services/api/client';
 import { useSession } from '../session/useSession';
 
 /** The authorised request for an incident's photo. A replaced photo has a new `photoKey`. */
@@ -11,7 +12,7 @@ export function usePhotoSource(incidentId: string, photoKey: string): ImageSourc
   return useMemo(
     () => ({
       uri: `${apiUrl}/incidents/${incidentId}/photo`,
-      headers: { Authorization: `Bearer ${token}` },
+      headers: token ? toAuthorizationHeader(token) : undefined,
       cacheKey: photoKey,
     }),
     [apiUrl, incidentId, photoKey, token],
