@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -12,6 +12,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, CONTENT_MAX_WIDTH_DP, spacing } from '../../theme';
+
+/** The height of the bar above the navigator, which a screen's own layout does not include. */
+export const ScreenTopOffsetContext = createContext(0);
 
 type Props = {
   /** A `PageHeader` or `PanelHeader`. It pads the top safe area and sets the status bar's style. */
@@ -36,6 +39,7 @@ export function Screen({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const topOffset = useContext(ScreenTopOffsetContext);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
   const bodyStyle = [
@@ -49,7 +53,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={topOffset - bottomInset}
       style={styles.screen}
     >
       {header}

@@ -25,7 +25,7 @@ export { QueryView } from './QueryView';
 export { RoleBadge } from './RoleBadge';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
-export { Screen } from './Screen';
+export { Screen, ScreenTopOffsetContext } from './Screen';
 export { IsUnderDarkBarContext, ScreenStatusBar } from './ScreenStatusBar';
 export { Section } from './Section';
 export { SeverityIcon } from './SeverityIcon';

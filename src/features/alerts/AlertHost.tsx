@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IsUnderDarkBarContext } from '../../components/ui';
+import { IsUnderDarkBarContext, ScreenTopOffsetContext } from '../../components/ui';
 import { useCurrentRoute } from '../../hooks/useCurrentRoute';
 import { useEventAlerts } from '../../hooks/useEventAlerts';
 import { useNotificationTaps } from '../../hooks/useNotificationTaps';
@@ -24,6 +24,7 @@ export function AlertHost({ children }: Props): ReactElement {
   const route = useCurrentRoute();
   const { alerts, dismissAlerts } = useEventAlerts();
   const pendingRelease = usePendingRelease();
+  const [barHeight, setBarHeight] = useState(0);
   useNotificationTaps();
 
   const canInterrupt = route !== undefined && !isReportingRoute(route);
@@ -53,9 +54,13 @@ export function AlertHost({ children }: Props): ReactElement {
   return (
     <View style={styles.fill}>
       <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
-        {!isCovered && bar}
+        <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+          {!isCovered && bar}
+        </View>
         <SafeAreaInsetsContext value={contentInsets}>
-          <IsUnderDarkBarContext value={hasBar || isCovered}>{children}</IsUnderDarkBarContext>
+          <IsUnderDarkBarContext value={hasBar || isCovered}>
+            <ScreenTopOffsetContext value={barHeight}>{children}</ScreenTopOffsetContext>
+          </IsUnderDarkBarContext>
         </SafeAreaInsetsContext>
       </View>
       {release && (
