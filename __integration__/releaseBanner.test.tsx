@@ -23,6 +23,15 @@ it('lists the unresolved hazards of the stage', async () => {
   expect(screen.getByText('Debris at km 3.4')).toBeTruthy();
 });
 
+it('takes its notification away when the approval is withdrawn', async () => {
+  const { device, data, emitMessage } = await renderZeroCar();
+  const dismissNotification = jest.spyOn(device.notifier, 'dismiss');
+  const request = { ...APPROVED_REQUEST, state: 'rejected', version: 3 } as const;
+  data.clearance.requests = [request];
+  await emitMessage({ type: 'clearance.updated', data: request });
+  expect(dismissNotification).toHaveBeenCalledWith('stage-1:approved:request-1');
+});
+
 it('returns after a restart', async () => {
   const { restartApp } = await renderZeroCar();
   await pressButton('Minimise');

@@ -47,6 +47,10 @@ export function createFakeNotifier(
       notifications.push({ ...message, ...options });
       onNotification?.(message);
     },
+    async dismiss(key) {
+      const index = notifications.findIndex((notification) => notification.key === key);
+      if (index >= 0) notifications.splice(index, 1);
+    },
     onMessage: messageListeners.subscribe,
     emitMessage: messageListeners.emit,
   };

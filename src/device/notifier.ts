@@ -60,6 +60,7 @@ export function createNotifier(): Notifier {
       const channelId = await prepareChannel(message.kind, isSoundEnabled);
       const { soundFileName, vibrationPatternMs } = ALERT_SIGNALS[message.kind];
       await Notifications.scheduleNotificationAsync({
+        identifier: message.key,
         content: {
           title: message.title,
           body: message.body,
@@ -72,6 +73,8 @@ export function createNotifier(): Notifier {
         trigger: { channelId },
       });
     },
+
+    dismiss: (key) => Notifications.dismissNotificationAsync(key),
 
     onMessage(listener) {
       function handleResponse({ notification }: Notifications.NotificationResponse): void {

@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   AndroidNotificationPriority: { MAX: 'max' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -82,3 +83,11 @@ if (Platform.OS === 'android') {
     );
   });
 }
+
+test('a notification is dismissed by the identifier that it was posted with', async () => {
+  const notifier = createNotifier();
+  await notifier.notify({ ...MESSAGE, key: 'alert-1' }, { isSoundEnabled: true });
+  await notifier.dismiss('alert-1');
+  const [{ identifier }] = Notifications.scheduleNotificationAsync.mock.calls[0];
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(identifier);
+});

@@ -17,6 +17,8 @@ export type AlertMessage = {
   body: string;
   /** The incident that a tap on the notification opens. */
   incidentId?: string;
+  /** Identifies the notification, for `Notifier.dismiss`. */
+  key?: string;
 };
 
 export type Notifier = Pick<PermissionService, 'getPermission'> & {
@@ -24,6 +26,8 @@ export type Notifier = Pick<PermissionService, 'getPermission'> & {
   register: () => Promise<PermissionState>;
   /** Shows a local notification. */
   notify: (message: AlertMessage, options: { isSoundEnabled: boolean }) => Promise<void>;
+  /** Removes the notification of the message with `key`, if it is still shown. */
+  dismiss: (key: string) => Promise<void>;
   /** Calls `listener` with the message of a notification that the user opened. */
   onMessage: (listener: (message: AlertMessage) => void) => Unsubscribe;
 };

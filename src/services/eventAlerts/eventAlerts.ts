@@ -54,7 +54,12 @@ export function createEventAlerts(core: CoreServices): EventAlerts {
   function forgetEndedAlerts(alerts: EventAlert[]): void {
     if (connection.store.getState().status !== 'connected') return;
     const currentKeys = new Set(alerts.map(({ key }) => key));
-    for (const key of stateByKey.keys()) if (!currentKeys.has(key)) stateByKey.delete(key);
+    for (const key of stateByKey.keys()) {
+      if (currentKeys.has(key)) continue;
+      stateByKey.delete(key);
+      // "SS1 is released" must not stay on the lock screen after a withdrawal.
+      core.device.notifier.dismiss(key).catch(console.warn);
+    }
   }
 
   function publishAlerts(alerts: EventAlert[]): void {
@@ -71,8 +76,8 @@ export function createEventAlerts(core: CoreServices): EventAlerts {
     if (newAlerts[0]) raiseAlert(newAlerts[0]);
   }
 
-  function raiseAlert({ kind, title, body, incidentId }: EventAlert): void {
-    alerter.raiseAlert({ kind, title, body, incidentId });
+  function raiseAlert({ key, kind, title, body, incidentId }: EventAlert): void {
+    alerter.raiseAlert({ key, kind, title, body, incidentId });
   }
 
   const repeatTimer = setInterval(() => {
