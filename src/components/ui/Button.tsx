@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { background: colors.accent, foreground: colors.textInverse },
   secondary: { background: colors.field, foreground: colors.text },
   danger: { background: colors.danger, foreground: colors.textInverse },
+  dangerTint: { background: colors.dangerTint, foreground: colors.danger },
   onPanel: { background: colors.panelRaised, foreground: colors.textInverse },
   dark: { background: colors.panel, foreground: colors.textInverse },
   link: { background: colors.transparent, foreground: colors.accent },
