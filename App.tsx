@@ -5,7 +5,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppServices } from './src/app/useAppServices';
@@ -17,10 +17,6 @@ import type { DeviceServices } from './src/services/device';
 void SplashScreen.preventAutoHideAsync();
 
 type Props = { services: DeviceServices };
-
-function renderCrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
-  return <CrashScreen onRestart={() => resetErrorBoundary()} />;
-}
 
 export function App({ services: deviceServices }: Props): ReactElement | null {
   // The services live above the error boundary, so the queue keeps running after a crash.
@@ -37,7 +33,17 @@ export function App({ services: deviceServices }: Props): ReactElement | null {
     <SafeAreaProvider>
       <ServicesContext value={services}>
         <QueryClientProvider client={services.queryClient}>
-          <ErrorBoundary fallbackRender={renderCrashScreen}>
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <CrashScreen
+                onRestart={resetErrorBoundary}
+                onRestartAtEvents={() => {
+                  services.selection.closeEvent();
+                  resetErrorBoundary();
+                }}
+              />
+            )}
+          >
             <RootNavigator />
           </ErrorBoundary>
         </QueryClientProvider>

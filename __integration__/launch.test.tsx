@@ -23,7 +23,7 @@ test('the app reopens on the last stage after its cache is discarded', async () 
   expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
 });
 
-test('Restart after a render error returns to the opened stage', async () => {
+async function renderCrashedApp() {
   // React logs the error that the boundary catches.
   const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const MapView = jest.fn(() => {
@@ -34,6 +34,19 @@ test('Restart after a render error returns to the opened stage', async () => {
     beforeLaunch: (device) => Object.assign(device, { MapView }),
   });
   logError.mockRestore();
+  return MapView;
+}
+
+test('Go to Events leaves a screen whose render error repeats', async () => {
+  await renderCrashedApp();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Go to Events' }));
+
+  expect(await screen.findByRole('heading', { name: 'Events' })).toBeOnTheScreen();
+});
+
+test('Restart after a render error returns to the opened stage', async () => {
+  const MapView = await renderCrashedApp();
   MapView.mockImplementation(FakeMapView);
 
   fireEvent.press(screen.getByRole('button', { name: 'Restart' }));

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button, EmptyState, PageHeader, Screen } from '../components/ui';
 
-type Props = { onRestart: () => void };
+type Props = {
+  onRestart: () => void;
+  /** Restarts without the open event, for an error that repeats on its screen. */
+  onRestartAtEvents: () => void;
+};
 
 /** The error boundary's fallback. It uses no service, since one of them may be the cause. */
-export function CrashScreen({ onRestart }: Props): ReactElement {
+export function CrashScreen({ onRestart, onRestartAtEvents }: Props): ReactElement {
   return (
     <Screen
       header={<PageHeader title="Stagewatch" />}
@@ -13,6 +17,7 @@ export function CrashScreen({ onRestart }: Props): ReactElement {
         <>
           <Banner tone="warning" icon="radio" title="Something urgent? Use the radio." />
           <Button label="Restart" icon="refresh" size="gloved" onPress={onRestart} />
+          <Button label="Go to Events" variant="link" onPress={onRestartAtEvents} />
         </>
       }
     >
