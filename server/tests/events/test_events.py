@@ -71,7 +71,19 @@ def test_refusal_names_the_invalid_field(hq, field, value):
     assert list(response.json["fields"]) == [field]
 
 
-def test_timezones_include_current_and_legacy_names(crew):
+def test_timezone_list_has_each_countrys_current_names(crew):
     names = set(crew.client.get("/timezones").json)
 
-    assert {"Europe/Kyiv", "Europe/Kiev", "Asia/Calcutta", "UTC"} <= names
+    assert {"Africa/Asmara", "Europe/Kyiv", "Europe/Luxembourg", "Europe/Monaco", "UTC"} <= names
+
+
+def test_timezone_list_omits_obsolete_aliases(crew):
+    names = set(crew.client.get("/timezones").json)
+
+    assert names.isdisjoint({"Africa/Asmera", "Europe/Kiev", "US/Eastern", "Etc/GMT+1"})
+
+
+def test_obsolete_alias_that_a_phone_reports_is_accepted(hq):
+    response = hq.client.post("/events", json=EVENT_FIELDS | {"timezone": "Asia/Calcutta"})
+
+    assert response.json["timezone"] == "Asia/Calcutta"
