@@ -16,6 +16,10 @@ from stagewatch.stages.gpx_parser import GpxError, GpxErrorCause, Track, parse_g
 from stagewatch.stages.simplification import select_point_indices
 
 MAX_JOIN_GAP_M = 200
+# Consecutive points farther apart than this do not follow a road: the recorder lost its fix, or a
+# planner exported only its via points. A drawn stage can have a straight of about 1 km.
+MAX_POINT_SPACING_M = 2_000
+MAX_ROUTE_COUNT = 200
 MAX_ROUTE_NAME_LENGTH = 100
 # About 10 cm on the ground.
 COORDINATE_DECIMALS = 6
@@ -31,13 +35,22 @@ class ImportedRoute:
 
 def import_routes(content: bytes) -> list[ImportedRoute]:
     """Return the file's routes in document order. Raise `GpxError` if it has none."""
+    return [build_route(track) for track in read_tracks(content)]
+
+
+def read_tracks(content: bytes) -> list[Track]:
+    """Return one track for each route of the file."""
     document = parse_gpx(content)
     tracks = _filter_usable(document.tracks) or _filter_usable(document.routes)
-    if tracks:
-        return [_build_route(track) for track in _join_if_contiguous(tracks)]
-    if document.has_waypoints:
+    if not tracks and document.has_waypoints:
         raise GpxError(GpxErrorCause.WAYPOINTS_ONLY, "The file has waypoints but no track or route")
-    raise GpxError(GpxErrorCause.EMPTY, "No track or route has two distinct points")
+    if not tracks:
+        raise GpxError(GpxErrorCause.EMPTY, "No track or route has two distinct points")
+    tracks = _join_if_contiguous(tracks)
+    if len(tracks) > MAX_ROUTE_COUNT:
+        message = f"The file has more than {MAX_ROUTE_COUNT} separate tracks or routes"
+        raise GpxError(GpxErrorCause.TOO_MANY_ROUTES, message)
+    return tracks
 
 
 def _filter_usable(tracks: Iterable[Track]) -> list[Track]:
@@ -60,14 +73,21 @@ def _join_if_contiguous(tracks: list[Track]) -> list[Track]:
     return [Track(tracks[0].name, [segment for track in tracks for segment in track.segments])]
 
 
-def _measure_max_gap(segments: Sequence[Sequence[LatLng]]) -> float:
-    return max(
-        (
-            measure_distance(previous[-1], following[0])
-            for previous, following in pairwise(segments)
-        ),
-        default=0,
-    )
+def _measure_max_gap(track: Track, distances_m: Sequence[float]) -> float:
+    gaps_m = [
+        measure_distance(previous[-1], following[0])
+        for previous, following in pairwise(track.segments)
+    ]
+    max_spacing_m = max(end_m - start_m for start_m, end_m in pairwise(distances_m))
+    if max_spacing_m > MAX_POINT_SPACING_M:
+        gaps_m.append(max_spacing_m)
+    return max(gaps_m, default=0)
+
+
+def _check_antimeridian(coordinates: Sequence[LatLng]) -> None:
+    """Drawing and interpolation treat longitude as continuous, so they would circle the globe."""
+    if any(abs(end[1] - start[1]) > 180 for start, end in pairwise(coordinates)):
+        raise GpxError(GpxErrorCause.CROSSES_ANTIMERIDIAN, "The route crosses longitude 180")
 
 
 def _build_route_point(coordinate: LatLng, distance_m: float) -> RoutePoint:
@@ -79,9 +99,10 @@ def _build_route_point(coordinate: LatLng, distance_m: float) -> RoutePoint:
     )
 
 
-def _build_route(track: Track) -> ImportedRoute:
+def build_route(track: Track) -> ImportedRoute:
     # `groupby` drops the repeated points that a stationary recorder writes.
     coordinates = [coordinate for coordinate, _ in groupby(chain(*track.segments))]
+    _check_antimeridian(coordinates)
     distances_m = measure_cumulative_distances(coordinates)
     route_points = [
         _build_route_point(coordinates[index], distances_m[index])
@@ -90,6 +111,6 @@ def _build_route(track: Track) -> ImportedRoute:
     return ImportedRoute(
         name=" ".join(track.name.strip()[:MAX_ROUTE_NAME_LENGTH].split()) or None,
         length_m=get_route_length(route_points),
-        max_gap_m=round(_measure_max_gap(track.segments)),
+        max_gap_m=round(_measure_max_gap(track, distances_m)),
         route_points=route_points,
     )

@@ -11,6 +11,8 @@ from lxml import etree
 from stagewatch.stages.geometry import LatLng
 
 MAX_GPX_POINT_COUNT = 200_000
+# Parsing time depends on the element count. A 20 MB recording has at most about a million.
+MAX_GPX_ELEMENT_COUNT = 1_200_000
 
 
 class GpxErrorCause(StrEnum):
@@ -23,6 +25,8 @@ class GpxErrorCause(StrEnum):
     INVALID_COORDINATES = "invalid_coordinates"
     ENTITY_DECLARATION = "entity_declaration"
     TOO_MANY_POINTS = "too_many_points"
+    TOO_MANY_ROUTES = "too_many_routes"
+    CROSSES_ANTIMERIDIAN = "crosses_antimeridian"
 
 
 class GpxError(Exception):
@@ -54,25 +58,35 @@ def parse_gpx(content: bytes) -> GpxDocument:
     """Parse GPX 1.0 or 1.1 in any namespace. Raise `GpxError` unless all of it is readable."""
     # Some exporters write a blank line before the XML declaration, which XML forbids.
     content = content.removeprefix(codecs.BOM_UTF8).lstrip()
-    if not content:
-        raise GpxError(GpxErrorCause.EMPTY, "The file is empty")
+    # Without NUL bytes, ASCII markup reads the same in UTF-16.
+    markup = content.replace(b"\0", b"")
+    _check_markup(markup)
 
     target = _GpxParserTarget()
-    parser = etree.XMLParser(target=target, resolve_entities=False, no_network=True)
+    parser = etree.XMLParser(target=target, resolve_entities=False, load_dtd=False, no_network=True)
     try:
         etree.fromstring(content, parser)
     except (etree.XMLSyntaxError, _InvalidPointError) as error:
-        raise _classify_error(error, content) from error
+        raise _classify_error(error, markup) from error
     return target.document
 
 
-def _classify_error(error: Exception, content: bytes) -> GpxError:
+def _check_markup(markup: bytes) -> None:
+    """Refuse, without parsing it, a file that is empty or would be expensive to parse."""
+    if not markup:
+        raise GpxError(GpxErrorCause.EMPTY, "The file is empty")
+    if b"<!ENTITY" in markup:
+        raise GpxError(GpxErrorCause.ENTITY_DECLARATION, "An entity declaration is not allowed")
+    if markup.count(b"<") - markup.count(b"</") > MAX_GPX_ELEMENT_COUNT:
+        message = f"The file has more than {MAX_GPX_ELEMENT_COUNT} elements"
+        raise GpxError(GpxErrorCause.TOO_MANY_POINTS, message)
+
+
+def _classify_error(error: Exception, markup: bytes) -> GpxError:
     """Truncation takes precedence, because a point cut off mid-tag is also an invalid point."""
-    # Only the ASCII markup matters here. Without NUL bytes it reads the same in UTF-16.
-    markup = content.decode("ascii", errors="ignore").replace("\0", "")
-    if not markup.startswith("<"):
-        return GpxError(GpxErrorCause.NOT_GPX, "The file is not XML")
-    if not re.search(r"</(\w+:)?gpx\s*>", markup):
+    if not re.search(rb"<(\w+:)?gpx\b", markup):
+        return GpxError(GpxErrorCause.NOT_GPX, "The file has no gpx element")
+    if not re.search(rb"</(\w+:)?gpx\s*>", markup):
         return GpxError(GpxErrorCause.TRUNCATED, "The file ends before the closing gpx tag")
     if isinstance(error, _InvalidPointError):
         return GpxError(GpxErrorCause.INVALID_COORDINATES, str(error))
@@ -91,11 +105,6 @@ class _GpxParserTarget:
         self._segment: list[LatLng] = []
         self._text_parts: list[str] | None = None
         self._point_count = 0
-
-    def doctype(self, name: str, _public_id: str | None, _system_url: str | None) -> None:
-        # GPX has no DTD. Refusing here stops the parser before it reads any entity declaration.
-        _check_root_name(name.rpartition(":")[2])
-        raise GpxError(GpxErrorCause.ENTITY_DECLARATION, "A DOCTYPE declaration is not allowed")
 
     def start(self, tag: str, attributes: Mapping[str, str]) -> None:
         if self._skipped_depth:

@@ -1,6 +1,7 @@
 """Stage setup. A function that changes an existing stage requires the stage lock."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
@@ -14,7 +15,7 @@ from stagewatch.database import db, fetch_rows
 from stagewatch.errors import ApiError, ErrorCode
 from stagewatch.live.publisher import publish_stage, publish_stage_removal
 from stagewatch.stages.geometry import RoutePoint, get_route_length, reverse_route
-from stagewatch.stages.gpx_import import ImportedRoute, import_routes
+from stagewatch.stages.gpx_import import ImportedRoute, build_route, import_routes, read_tracks
 from stagewatch.stages.gpx_parser import GpxError
 from stagewatch.stages.models import STAGE_NUMBER_INDEX, StageRow, StageStatus
 from stagewatch.stages.schemas import RouteUpload, Stage, StageRoute, StageUpdate
@@ -42,21 +43,28 @@ def load_route(stage: StageRow) -> StageRoute:
     )
 
 
-def read_routes(gpx: bytes) -> list[ImportedRoute]:
+@contextmanager
+def _convert_gpx_errors() -> Iterator[None]:
     try:
-        return import_routes(gpx)
+        yield
     except GpxError as error:
         raise ApiError(ErrorCode.NO_TRACK_POINTS, str(error), {"gpx": error.cause}) from None
 
 
+@_convert_gpx_errors()
+def read_routes(gpx: bytes) -> list[ImportedRoute]:
+    return import_routes(gpx)
+
+
+@_convert_gpx_errors()
 def select_route(upload: RouteUpload) -> list[RoutePoint]:
     """Return the chosen route. A file with several routes has no default."""
-    routes = read_routes(upload.gpx)
-    index = 0 if upload.route_index is None and len(routes) == 1 else upload.route_index
-    if index is None or index >= len(routes):
-        message = f"routeIndex must be from 0 to {len(routes) - 1} for this file"
+    tracks = read_tracks(upload.gpx)
+    index = 0 if upload.route_index is None and len(tracks) == 1 else upload.route_index
+    if index is None or index >= len(tracks):
+        message = f"routeIndex must be from 0 to {len(tracks) - 1} for this file"
         raise ApiError(ErrorCode.INVALID_INPUT, message, {"routeIndex": message})
-    route_points = routes[index].route_points
+    route_points = build_route(tracks[index]).route_points
     return reverse_route(route_points) if upload.reverse else route_points
 
 

@@ -4,7 +4,7 @@ GPX_NAMESPACE = "http://www.topografix.com/GPX/1/1"
 # Along a meridian, 0.001 degrees of latitude is 111.2 m.
 ROAD = [(50.4, 5.9), (50.405, 5.9), (50.41, 5.9)]
 ROAD_LENGTH_M = 1112
-DISTANT_ROAD = [(50.5, 5.9), (50.52, 5.9)]
+DISTANT_ROAD = [(50.5, 5.9), (50.51, 5.9), (50.52, 5.9)]
 DISTANT_ROAD_LENGTH_M = 2224
 
 

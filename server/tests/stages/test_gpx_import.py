@@ -24,6 +24,8 @@ EQUIVALENT_FILES = {
     "blank line before the declaration": b"\r\n" + ROAD_GPX,
     "byte order mark and blank line": codecs.BOM_UTF8 + b"\n" + ROAD_GPX,
     "no declaration": ROAD_GPX.partition(b"\n")[2],
+    "DOCTYPE": ROAD_GPX.replace(b"<gpx", b"<!DOCTYPE gpx><gpx"),
+    "DOCTYPE with a DTD": ROAD_GPX.replace(b"<gpx", b'<!DOCTYPE gpx SYSTEM "gpx.dtd"><gpx'),
     "CRLF line ends": ROAD_GPX.replace(b"\n", b"\r\n"),
     "CR line ends": ROAD_GPX.replace(b"\n", b"\r"),
     "single quotes": ROAD_GPX.replace(b'"', b"'"),
@@ -55,6 +57,7 @@ REFUSED_FILES = {
     "KML": (b'<kml xmlns="http://www.opengis.net/kml/2.2"><Document/></kml>', "kml"),
     "photo": (b"\xff\xd8\xff\xe0\x00\x10JFIF\x00" + bytes(range(256)), "not_gpx"),
     "web page": (b"<!DOCTYPE html><html><body>stage.gpx</body></html>", "not_gpx"),
+    "lower-case doctype": (b"<!doctype html><html><body>Sign in</body></html>", "not_gpx"),
     "text that mentions gpx": (b"Download the gpx file here", "not_gpx"),
     "truncated": (ROAD_GPX[:-40], "truncated"),
     "truncated UTF-16": (build_gpx(build_track(ROAD), encoding="utf-16")[:-40], "truncated"),
@@ -64,6 +67,15 @@ REFUSED_FILES = {
     "NaN": (ROAD_GPX.replace(b"50.405", b"NaN"), "invalid_coordinates"),
     "decimal comma": (ROAD_GPX.replace(b"50.405", b"50,405"), "invalid_coordinates"),
     "missing lon": (ROAD_GPX.replace(b' lon="5.9"', b""), "invalid_coordinates"),
+    "180th meridian": (
+        build_gpx(build_track([(-16.8, 179.99), (-16.8, -179.99)])),
+        "crosses_antimeridian",
+    ),
+    "201 separate tracks": (build_gpx(build_track(ROAD) * 201), "too_many_routes"),
+    "entity in UTF-16": (
+        '<!DOCTYPE gpx [<!ENTITY a "aaaa">]><gpx>&a;</gpx>'.encode("utf-16"),
+        "entity_declaration",
+    ),
     "entity expansion": (
         b'<!DOCTYPE gpx [<!ENTITY a "aaaa"><!ENTITY b "&a;&a;&a;">]><gpx>&b;</gpx>',
         "entity_declaration",
@@ -147,6 +159,31 @@ def test_gap_between_segments_is_reported_and_counted_in_the_length():
     assert (route.max_gap_m, route.length_m) == (10_008, 13_343)
 
 
+@pytest.mark.parametrize(
+    ("end_lat", "expected_gap_m"), [(50.4179, 0), (50.4181, 2013)], ids=["1990 m", "2013 m"]
+)
+def test_points_over_2_km_apart_are_reported_as_a_gap(end_lat, expected_gap_m):
+    [route] = import_routes(build_gpx(build_track([(50.4, 5.9), (end_lat, 5.9)])))
+
+    assert route.max_gap_m == expected_gap_m
+
+
+def test_long_straight_that_simplification_merges_is_not_a_gap():
+    straight = [(50.4 + index * 1e-5, 5.9) for index in range(3000)]
+
+    [route] = import_routes(build_gpx(build_track(straight)))
+
+    assert (len(route.route_points), route.max_gap_m) == (2, 0)
+
+
+def test_external_dtd_is_not_read(tmp_path):
+    dtd_path = tmp_path / "gpx.dtd"
+    dtd_path.write_text('<!ATTLIST trkpt lon CDATA "5.9">')
+    content = ROAD_GPX.replace(b"<gpx", f'<!DOCTYPE gpx SYSTEM "{dtd_path}"><gpx'.encode())
+
+    assert get_refusal_cause(content.replace(b' lon="5.9"', b"")) == "invalid_coordinates"
+
+
 @pytest.mark.parametrize(("content", "cause"), REFUSED_FILES.values(), ids=REFUSED_FILES.keys())
 def test_refusal_names_the_cause(content, cause):
     assert get_refusal_cause(content) == cause
@@ -162,5 +199,11 @@ def test_file_cut_anywhere_in_the_root_element_is_refused_as_truncated():
 
 def test_file_above_the_point_limit_is_refused():
     content = build_gpx(build_track(ROAD[:1] * (MAX_GPX_POINT_COUNT + 1)))
+
+    assert get_refusal_cause(content) == "too_many_points"
+
+
+def test_file_above_the_element_limit_is_refused():
+    content = build_gpx(build_track(ROAD), "<a/>" * 1_200_000)
 
     assert get_refusal_cause(content) == "too_many_points"

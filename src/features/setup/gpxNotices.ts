@@ -17,8 +17,10 @@ const CAUSE_TEXTS: Record<string, string> = {
   waypoints_only: 'The file has only waypoints. Export the stage as a track or a route.',
   empty: 'The file is empty, or its track never moves. Export the whole stage as a track.',
   invalid_coordinates: 'A point has a missing or impossible position. Export the file again.',
-  entity_declaration: 'The file has a DOCTYPE section, which isn’t allowed. Export plain GPX.',
+  entity_declaration: 'The file defines XML entities, which aren’t allowed. Export plain GPX.',
   too_many_points: 'The file has over 200,000 points. Export only this stage, or simplify it.',
+  too_many_routes: 'The file has over 200 separate tracks. Export only this stage.',
+  crosses_antimeridian: 'The route crosses the 180th meridian, where Stagewatch can’t map it.',
 };
 
 export type GpxNotice = { title: string; message: string };

@@ -14,7 +14,9 @@ test.each([
   ['waypoints_only', /only waypoints/],
   ['empty', /empty/],
   ['invalid_coordinates', /impossible position/],
-  ['entity_declaration', /DOCTYPE/],
+  ['entity_declaration', /entities/],
+  ['too_many_routes', /200 separate tracks/],
+  ['crosses_antimeridian', /180th meridian/],
   ['too_many_points', /200,000 points/],
   ['cause_from_a_newer_server', /Export the stage again/],
 ])('the refusal %s has its own second line', (cause, expected) => {
