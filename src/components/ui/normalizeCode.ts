@@ -7,7 +7,11 @@ const SEPARATOR_PATTERNS: Record<CodeKind, RegExp> = {
   alphanumeric: /[^0-9A-Z]/g,
 };
 
+/** Messaging apps copy a whole message, in which the code follows its label. */
+const LABELLED_CODE_PATTERN = /code: ([0-9A-Z]{6})/;
+
 /** Converts typed or pasted text to upper case and drops spaces, dashes and excess characters. */
 export function normalizeCode(text: string, kind: CodeKind): string {
-  return text.toUpperCase().replace(SEPARATOR_PATTERNS[kind], '').slice(0, CODE_LENGTH);
+  const codeText = LABELLED_CODE_PATTERN.exec(text)?.[1] ?? text;
+  return codeText.toUpperCase().replace(SEPARATOR_PATTERNS[kind], '').slice(0, CODE_LENGTH);
 }
