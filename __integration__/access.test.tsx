@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEvent, buildIncident, buildUser, STAGE_ID } from './support/factories';
@@ -39,6 +40,21 @@ test('a revoked member returns from the Stage map to Events', async () => {
   await closeSocket(device, NOT_MEMBER_CLOSE_CODE);
 
   expect(screen.getByText('You’re no longer in Test Rally')).toBeOnTheScreen();
+});
+
+test('revocation removes the event’s incidents and routes from the phone’s storage', async () => {
+  const readStorage = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const incidents = [buildIncident({ note: 'Driver injured' })];
+  const { device, data } = await renderApp({ startScreen: 'stageMap', incidents });
+  await advanceTime(5000);
+  expect(await readStorage()).toMatch(/(?=.*Driver injured)(?=.*routePoints)/);
+  data.events = [];
+
+  await closeSocket(device, NOT_MEMBER_CLOSE_CODE);
+  await advanceTime(5000);
+
+  expect(await readStorage()).not.toMatch(/Driver injured|routePoints/);
 });
 
 describe('when HQ becomes course crew', () => {
