@@ -83,7 +83,11 @@ export function MemberSheet({ member, isLastHq, onClose }: Props): ReactElement 
 
   const actions = member.active ? (
     <ButtonRow>
-      <Button label="Revoke" variant="secondary" onPress={() => changeConfirmation('revocation')} />
+      <Button
+        label="Revoke"
+        variant="dangerTint"
+        onPress={() => changeConfirmation('revocation')}
+      />
       <Button label="Save role" isPending={isPending} onPress={saveRole} />
     </ButtonRow>
   ) : (

@@ -16,7 +16,7 @@ export function SavedRouteCard({ stage, isAnotherRun, onReplace }: Props): React
   const { data: routePoints, isError, refetch } = useStageRoute(stage);
   const canReplace = !isAnotherRun && !stage.hasHistory;
   const editText = canReplace
-    ? 'Replace it to reverse it'
+    ? 'To reverse it, choose its file again'
     : 'Can’t be replaced: it has incidents or clearance history';
 
   const placeholder = isError ? (
