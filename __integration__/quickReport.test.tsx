@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFix, buildIncident } from './support/factories';
 import { advanceTime, renderApp } from './support/renderApp';
-import { pressButton, sendReport } from './support/reporting';
+import { pressButton } from './support/reporting';
 
 async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ startScreen: 'stageMap', ...options });
@@ -20,9 +20,16 @@ describe('the form', () => {
   test('files a report in two taps with the km of the first', async () => {
     const { data } = await openForm();
     expect(screen.getByText('Report at km 5.1')).toBeOnTheScreen();
-    await sendReport();
+    await pressButton('Send');
 
     expect(data.incidents).toMatchObject([{ distanceFromStartM: 5100, severity: 2 }]);
+  });
+
+  test('closes as soon as Send is tapped', async () => {
+    await openForm();
+    await pressButton('Send');
+
+    expect(screen.queryByText('Report at km 5.1')).toBeNull();
   });
 
   test('files everything that was entered', async () => {
@@ -31,7 +38,7 @@ describe('the form', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Crash' }));
     await typeText('Car number', '27');
     await typeText('Note', 'Crew is out');
-    await sendReport();
+    await pressButton('Send');
 
     expect(data.incidents).toMatchObject([
       { severity: 3, type: 'crash', isHazard: true, carNumber: '27', note: 'Crew is out' },
@@ -42,7 +49,7 @@ describe('the form', () => {
     await renderApp({ startScreen: 'stageMap' });
     const reportButton = screen.getByRole('button', { name: 'Report' });
     act(() => [1, 2].forEach(() => fireEvent.press(reportButton)));
-    await sendReport();
+    await pressButton('Send');
 
     expect(screen.getByRole('button', { name: 'Report' })).toBeOnTheScreen();
     expect(screen.queryByText('Unfinished report')).toBeNull();
@@ -61,12 +68,12 @@ describe('the form', () => {
   test('refuses a km beyond the finish until it is corrected', async () => {
     const { data } = await openForm();
     await typeText('Km from the start', '34');
-    await sendReport();
+    await pressButton('Send');
     expect(screen.getByText('Type a km from 0 to 10.0, or leave it empty.')).toBeOnTheScreen();
     expect(data.incidents).toEqual([]);
 
     await typeText('Km from the start', '3.4');
-    await sendReport();
+    await pressButton('Send');
     expect(data.incidents).toMatchObject([{ distanceFromStartM: 3400, isDistanceTyped: true }]);
   });
 

@@ -46,6 +46,16 @@ test('hides an earlier confirmation while a newer report is unsent', async () =>
   expect(screen.queryByText('Seen by HQ')).toBeNull();
 });
 
+test('hides an earlier confirmation while a newer report is unfinished', async () => {
+  const { restartApp } = await renderApp({ startScreen: 'stageMap' });
+  await fileReport();
+  await pressButton('Report');
+  await restartApp();
+
+  expect(screen.getByText('Unfinished report')).toBeOnTheScreen();
+  expect(screen.queryByText('Delivered')).toBeNull();
+});
+
 test('shows why a report failed, and sends it again on Retry', async () => {
   const { device } = await renderWithFailedReport();
   expect(screen.getByText('The server refused it. Tell HQ by radio.')).toBeOnTheScreen();

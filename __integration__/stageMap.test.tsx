@@ -65,6 +65,21 @@ test('a hazard without a position is announced', async () => {
   expect(screen.getByText('1 hazard with no position')).toBeVisible();
 });
 
+test('an assigned hazard alerts on a stage that is first opened without signal', async () => {
+  const incidents = [buildHazard('debris', 5000, { assignedRole: 'MED' })];
+  const { device, driveThrough } = await renderStageMap({
+    role: 'MED',
+    startScreen: 'event',
+    incidents,
+  });
+  act(() => device.setSignal(false));
+  await pressButton(/^SS1,? Forest/);
+
+  await driveThrough(4600, 4750);
+
+  expect(screen.getByText('Debris in 250 m')).toBeOnTheScreen();
+});
+
 test('a position update re-renders neither the panel nor the actions', async () => {
   const spies = [jest.spyOn(stagePanel, 'StagePanel'), jest.spyOn(stageActions, 'StageActions')];
   const { driveThrough } = await renderStageMap({ incidents: [buildHazard('debris', 5000)] });

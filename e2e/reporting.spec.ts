@@ -74,6 +74,7 @@ test('a double tap on Send files one report and opens no other', async ({ rally,
   await getButton(crew.page, 'Send').dblclick({ delay: 40 });
 
   await expect(getButton(crew.page, /Delivered/)).toBeVisible();
+  await expect(getButton(crew.page, 'Send')).toBeHidden();
   expect(await rally.fetchIncidents()).toHaveLength(1);
 });
 

@@ -17,6 +17,8 @@ export type HazardAhead = {
   incident: Incident;
   /** By road while the user follows the route, otherwise in a straight line. */
   distanceM: number;
+  /** False while the road to the hazard still leaves the alert radius, as on a loop. */
+  isFinalApproach: boolean;
 };
 
 /** An acknowledged incident is still a hazard; only resolving it ends that. */
@@ -43,6 +45,7 @@ export function locateHazards(incidents: Incident[], routePoints: RoutePoint[]):
 
 type ProximityInput = {
   hazards: Hazard[];
+  routePoints: RoutePoint[];
   position: RoutePosition;
   movement: Movement;
   alertRadiusM: number;
@@ -51,13 +54,8 @@ type ProximityInput = {
 };
 
 /** Returns the hazards within the radius that the user is moving toward, nearest first. */
-export function findHazardsAhead({
-  hazards,
-  position,
-  movement,
-  alertRadiusM,
-  previousHazardsAhead,
-}: ProximityInput): HazardAhead[] {
+export function findHazardsAhead(input: ProximityInput): HazardAhead[] {
+  const { hazards, position, movement, alertRadiusM, previousHazardsAhead } = input;
   const { lastStep, isMoving } = movement;
   if (!lastStep) return [];
 
@@ -65,29 +63,35 @@ export function findHazardsAhead({
   return hazards
     .filter((hazard) => isMoving || previousIds.has(hazard.incident.id))
     .filter((hazard) => measureDistance(position.fix, hazard) <= alertRadiusM)
-    .map((hazard) => ({
-      incident: hazard.incident,
-      distanceM: measureSignedDistance(hazard, position, lastStep),
-    }))
+    .map((hazard) => measureApproach(hazard, lastStep, input))
     .filter(({ distanceM }) => distanceM > 0)
     .sort((first, second) => first.distanceM - second.distanceM);
 }
 
-/** Positive when the hazard is ahead, negative when it is behind. */
-function measureSignedDistance(
+/** The result's `distanceM` is negative when the hazard is behind. */
+function measureApproach(
   hazard: Hazard,
-  position: RoutePosition,
-  step: MovementStep,
-): number {
+  { bearing, routeDirection }: MovementStep,
+  { position, routePoints, alertRadiusM }: ProximityInput,
+): HazardAhead {
+  const { incident, routeDistancesM } = hazard;
   const { fix, distanceFromStartM } = position;
-  const { routeDirection } = step;
-  if (routeDirection === null || distanceFromStartM === null || !hazard.routeDistancesM.length) {
-    const alignment = Math.cos(toRadians(measureBearing(fix, hazard) - step.bearing));
-    return measureDistance(fix, hazard) * Math.sign(alignment);
+  if (routeDirection === null || distanceFromStartM === null || routeDistancesM.length === 0) {
+    const alignment = Math.cos(toRadians(measureBearing(fix, hazard) - bearing));
+    const distanceM = measureDistance(fix, hazard) * Math.sign(alignment);
+    return { incident, distanceM, isFinalApproach: true };
   }
 
+  const measureRoadDistance = (routeDistanceM: number): number =>
+    (routeDistanceM - distanceFromStartM) * routeDirection;
   // Only the nearest pass counts: a hazard just passed is not ahead because of the next lap.
-  return hazard.routeDistancesM
-    .map((routeDistanceM) => (routeDistanceM - distanceFromStartM) * routeDirection)
+  const distanceM = routeDistancesM
+    .map(measureRoadDistance)
     .reduce((first, second) => (Math.abs(second) < Math.abs(first) ? second : first));
+  const leavesRadius = routePoints.some((point) => {
+    const pointDistanceM = measureRoadDistance(point.distanceM);
+    const isOnTheWay = pointDistanceM > 0 && pointDistanceM < distanceM;
+    return isOnTheWay && measureDistance(point, hazard) > alertRadiusM;
+  });
+  return { incident, distanceM, isFinalApproach: !leavesRadius };
 }

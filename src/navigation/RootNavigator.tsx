@@ -10,6 +10,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { SheetHost } from '../components/ui';
 import { useServices } from '../context/ServicesContext';
 import { AlertHost } from '../features/alerts/AlertHost';
+import { DoubleTapGuard } from '../features/report/DoubleTapGuard';
 import { useOptionalOpenEvent } from '../hooks/events/useOpenEvent';
 import { colors } from '../theme';
 import { buildEventStack, getOpenedStageId, isEventStack } from './navigationState';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
           <RootStack />
         </SheetHost>
       </AlertHost>
+      <DoubleTapGuard />
     </NavigationContainer>
   );
 }

@@ -43,8 +43,8 @@ export function DeliveryBanners({ stageId }: Props): ReactElement | null {
     unsentNotice ?? getFailedPhotoNotice(queue),
     getStorageNotice(queue),
   ].filter((notice) => notice !== null);
-  // A green banner beside an unsent report could be read as its confirmation.
-  const isReceiptShown = receipt && !unsentNotice;
+  // A green banner beside an unsent or unfinished report could be read as its confirmation.
+  const isReceiptShown = receipt && !unsentNotice && !draft;
   if (queueNotices.length === 0 && !draft && !receipt) return null;
 
   return (

@@ -23,7 +23,7 @@ type Props = { draft: ReportDraft; alertRadiusM: number; onClose: () => void };
 /** Only Close and Android's back button discard the draft. Any other exit keeps it. */
 export function QuickReportForm({ draft, alertRadiusM, onClose }: Props): ReactElement {
   const { reportDrafts } = useServices();
-  const { control, isSent, sendReport } = useDraftForm(draft, onClose);
+  const { control, sendReport } = useDraftForm(draft, onClose);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   useBackButton(requestClose, useIsScreenFocused());
 
@@ -34,7 +34,7 @@ export function QuickReportForm({ draft, alertRadiusM, onClose }: Props): ReactE
 
   function requestClose() {
     Keyboard.dismiss();
-    if (hasUserInput(draft) && !isSent) setIsConfirmingDiscard(true);
+    if (hasUserInput(draft)) setIsConfirmingDiscard(true);
     else discardDraft();
   }
 
@@ -53,9 +53,7 @@ export function QuickReportForm({ draft, alertRadiusM, onClose }: Props): ReactE
           }
         />
       }
-      footer={
-        <Button label="Send" icon="send" size="gloved" isPending={isSent} onPress={sendReport} />
-      }
+      footer={<Button label="Send" icon="send" size="gloved" onPress={sendReport} />}
       contentStyle={styles.content}
     >
       <DraftFormFields draft={draft} control={control} alertRadiusM={alertRadiusM} />

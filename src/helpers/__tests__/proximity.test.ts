@@ -36,7 +36,7 @@ function followFixes(route, incidents, fixes) {
     const position = { fix, distanceFromStartM: null, isOffRoute: false, ...projection };
     movement = updateMovement(movement, position);
     const input = { hazards, position, movement, alertRadiusM: 300, previousHazardsAhead };
-    return (previousHazardsAhead = findHazardsAhead(input));
+    return (previousHazardsAhead = findHazardsAhead({ ...input, routePoints: route }));
   });
 }
 

@@ -14,6 +14,11 @@ export type OpenEventState = {
   openedStageRoute: RoutePoint[] | null;
   /** Everything visible to the user, not only the opened stage's incidents. */
   incidents: Incident[] | null;
+  /**
+   * `incidents`, or until they load, what the event's list holds, such as assignments. It can be
+   * incomplete: use it to warn, never to say that a stage has no incidents.
+   */
+  knownIncidents: Incident[] | null;
   clearance: Clearance | null;
 };
 
@@ -35,12 +40,14 @@ export function createOpenEvent({
     const event = readData(queries.events())?.find(({ id }) => id === eventId) ?? null;
     const stages = event && readData(queries.stages(event.id));
     const openedStage = stages?.find(({ id }) => id === stageId) ?? null;
+    const incidents = event && readData(queries.incidents(event, openedStage?.id ?? null));
     return {
       event,
       stages,
       openedStage,
       openedStageRoute: openedStage && readData(queries.route(openedStage)),
-      incidents: event && readData(queries.incidents(event, openedStage?.id ?? null)),
+      incidents,
+      knownIncidents: incidents ?? (event && readData(queries.incidents(event, null))),
       clearance: event && readData(queries.clearance(event.id)),
     };
   }

@@ -1,5 +1,6 @@
 import {
   CURRENT_FIX_MAX_AGE_MS,
+  getFixAgeMs,
   GOOD_ACCURACY_MAX_M,
   LAST_FIX_MAX_AGE_MS,
 } from '../tracking/fixLimits';
@@ -7,7 +8,7 @@ import type { TrackedPosition } from '../tracking/types';
 import type { CapturedPosition } from './types';
 
 export function isCurrentPosition(position: TrackedPosition | null, nowMs: number): boolean {
-  return position !== null && nowMs - position.fix.timestampMs <= CURRENT_FIX_MAX_AGE_MS;
+  return position !== null && getFixAgeMs(position.fix, nowMs) <= CURRENT_FIX_MAX_AGE_MS;
 }
 
 /** Returns what a report records of `position`, or null when it is too old to be of use. */
@@ -15,7 +16,7 @@ export function capturePosition(
   position: TrackedPosition | null,
   nowMs: number,
 ): CapturedPosition | null {
-  if (!position || nowMs - position.fix.timestampMs > LAST_FIX_MAX_AGE_MS) return null;
+  if (!position || getFixAgeMs(position.fix, nowMs) > LAST_FIX_MAX_AGE_MS) return null;
 
   const { fix, heading, distanceFromStartM, isOffRoute } = position;
   const accuracyM = fix.accuracyM !== null && fix.accuracyM > 0 ? fix.accuracyM : null;

@@ -23,7 +23,7 @@ type Dependencies = {
 export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
   const { storage, photoStorage, trackerStore, reportQueue, createId } = dependencies;
   const recordStorage = createRecordStorage<ReportDraft>(storage, 'report-draft');
-  const store = createStore<DraftsState>(() => ({ drafts: [] }));
+  const store = createStore<DraftsState>(() => ({ drafts: [], lastSentId: null }));
 
   const findDraft = (draftId: string) => store.getState().drafts.find(({ id }) => id === draftId);
 
@@ -45,6 +45,19 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
 
   function deletePhoto(draft: ReportDraft | undefined) {
     if (draft?.photoFileName) photoStorage.deletePhoto(draft.photoFileName).catch(logStorageError);
+  }
+
+  /** The stored draft is the only durable copy while the queue holds the report in memory alone. */
+  function removeWhenRedundant(draft: ReportDraft) {
+    const unsubscribe = reportQueue.store.subscribe(removeIfRedundant);
+    removeIfRedundant();
+
+    function removeIfRedundant() {
+      const { entries, unstoredIds } = reportQueue.store.getState();
+      if (unstoredIds.includes(draft.id) && entries.some(({ id }) => id === draft.id)) return;
+      unsubscribe();
+      recordStorage.remove(draft).catch(logStorageError);
+    }
   }
 
   function isStageTracked(stageId: string) {
@@ -112,14 +125,13 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
       const draft = findDraft(draftId);
       if (!draft) return;
       evictDraft(draftId);
+      store.setState({ lastSentId: draftId });
 
       const { userId, eventId, stageLabel, timezone, photoFileName } = draft;
       const report = { userId, eventId, stageLabel, timezone, photoFileName };
-      // The stored draft is the only durable copy until the queue has stored the report.
-      reportQueue
+      void reportQueue
         .addReport({ ...report, payload: buildPayload(draft) })
-        .then((isStored) => (isStored ? recordStorage.remove(draft) : undefined))
-        .catch(logStorageError);
+        .then(() => removeWhenRedundant(draft));
     },
     discard(draftId) {
       const draft = findDraft(draftId);

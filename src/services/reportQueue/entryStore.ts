@@ -8,8 +8,8 @@ export type EntryStore = {
   store: StoreApi<QueueState>;
   /** Never rejects: a failure shows as `loadStatus`. */
   load: () => Promise<void>;
-  /** Changes the state at once, then resolves to whether the entry reached storage. */
-  save: (entry: QueueEntry) => Promise<boolean>;
+  /** Changes the state at once, then writes it. Never rejects: see `unstoredIds`. */
+  save: (entry: QueueEntry) => Promise<void>;
   /** Removes the entry from the state only. */
   evict: (id: string) => void;
   removeStored: (key: RecordKey) => Promise<void>;
@@ -62,7 +62,6 @@ export function createEntryStore(storage: KeyValueStorage): EntryStore {
         () => false,
       );
       setStored(entry.id, isStored);
-      return isStored;
     },
     evict(id) {
       store.setState(({ entries, unreadableKeys }) => ({

@@ -85,12 +85,6 @@ export function createReportQueue(dependencies: Dependencies): ReportQueue {
     if (photoFileName) await photoStorage.deletePhoto(photoFileName).catch(logStorageError);
   }
 
-  async function addEntry(entry: QueueEntry) {
-    const isStored = await entryStore.save(entry);
-    scheduler.flush();
-    return isStored;
-  }
-
   async function discard(key: RecordKey) {
     const entry = store.getState().entries.find(({ id }) => id === key.id);
     // The entry may have been requeued while its confirmation was on screen.
@@ -117,20 +111,20 @@ export function createReportQueue(dependencies: Dependencies): ReportQueue {
     flush,
     discard,
     retryOverdue: scheduler.retryOverdue,
-    addReport: (report) =>
-      addEntry({
-        ...report,
-        kind: 'report',
-        id: report.payload.clientId,
-        attemptCount: 0,
-        failure: null,
-      }),
+    async addReport(report) {
+      const id = report.payload.clientId;
+      await entryStore.save({ ...report, kind: 'report', id, attemptCount: 0, failure: null });
+      // On a slow link a photo takes all the bandwidth. It starts again after the report.
+      scheduler.abortUploads(['photo']);
+      scheduler.flush();
+    },
     async addPhoto(incident, context, photoFileName) {
       const replacedEntries = getOwnEntries().filter(
         (entry) => entry.kind === 'photo' && entry.incident.id === incident.id,
       );
       const key = { id: createId(), userId: incident.reporterId };
-      await addEntry(buildPhotoEntry({ ...key, ...context }, incident, photoFileName));
+      await entryStore.save(buildPhotoEntry({ ...key, ...context }, incident, photoFileName));
+      scheduler.flush();
       await Promise.all(replacedEntries.map(discard)).catch(logStorageError);
     },
     requeue(predicate) {

@@ -54,8 +54,8 @@ export type ReportQueue = {
   store: StoreApi<QueueState>;
   /** Reads the stored entries and uploads those of the signed-in user. Never rejects. */
   load: () => Promise<void>;
-  /** Resolves to whether the report reached storage. The upload starts either way. */
-  addReport: (report: NewReport) => Promise<boolean>;
+  /** Resolves after the write to storage. If that fails, the id is in `unstoredIds`. */
+  addReport: (report: NewReport) => Promise<void>;
   addPhoto: (incident: Incident, context: ReportContext, photoFileName: string) => Promise<void>;
   /** Puts the failed entries that match `predicate` back in the queue. */
   requeue: (predicate: (entry: QueueEntry) => boolean) => void;

@@ -9,7 +9,7 @@ import {
 } from '../../helpers/proximity';
 import type { CoreServices } from '../coreServices';
 import { createAlertHistory } from './alertHistory';
-import { LAST_FIX_MAX_AGE_MS } from './fixLimits';
+import { getFixAgeMs, LAST_FIX_MAX_AGE_MS } from './fixLimits';
 import type { LocationTracker } from './types';
 
 export type HazardMonitor = {
@@ -30,26 +30,37 @@ export function createHazardMonitor(
   let hazards: Hazard[] = [];
 
   function updateHazards(): void {
-    const { incidents, openedStage, openedStageRoute } = openEvent.store.getState();
-    const stageIncidents = (incidents ?? []).filter(({ stageId }) => stageId === openedStage?.id);
+    const { knownIncidents, openedStage, openedStageRoute } = openEvent.store.getState();
+    const stageIncidents = (knownIncidents ?? []).filter(
+      ({ stageId }) => stageId === openedStage?.id,
+    );
     hazards = locateHazards(stageIncidents, openedStageRoute ?? []);
     checkProximity();
   }
 
   function checkProximity(): void {
     const { position, movement } = locationTracker.store.getState();
-    const alertRadiusM = openEvent.store.getState().event?.alertRadiusM;
+    const { event, openedStageRoute } = openEvent.store.getState();
     const previousHazardsAhead = store.getState().hazardsAhead;
     const hazardsAhead =
-      position && movement && alertRadiusM
-        ? findHazardsAhead({ hazards, position, movement, alertRadiusM, previousHazardsAhead })
+      position && movement && event
+        ? findHazardsAhead({
+            hazards,
+            routePoints: openedStageRoute ?? [],
+            position,
+            movement,
+            alertRadiusM: event.alertRadiusM,
+            previousHazardsAhead,
+          })
         : [];
 
     if (hazardsAhead.length > 0 || previousHazardsAhead.length > 0) {
       store.setState({ hazardsAhead });
     }
-    const hasRecentFix = position && Date.now() - position.fix.timestampMs <= LAST_FIX_MAX_AGE_MS;
-    if (hasRecentFix && movement?.isMoving) hazardsAhead.forEach(raiseAlertOnce);
+    const hasRecentFix = position && getFixAgeMs(position.fix, Date.now()) <= LAST_FIX_MAX_AGE_MS;
+    if (!hasRecentFix || !movement?.isMoving) return;
+    // An alert on an earlier pass of a loop would suppress the one that matters.
+    hazardsAhead.filter(({ isFinalApproach }) => isFinalApproach).forEach(raiseAlertOnce);
   }
 
   function raiseAlertOnce(hazard: HazardAhead): void {

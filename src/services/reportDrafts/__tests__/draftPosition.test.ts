@@ -73,6 +73,15 @@ test.each([
   expect(await sendDraft(app, app.tapReport())).toMatchObject(expected);
 });
 
+test('does not file a fix whose age is unknown because the clock was set back', async () => {
+  const app = await startReporting();
+  app.emitPosition(2000);
+  await advanceTime(5 * 60_000);
+  jest.setSystemTime(Date.now() - 60 * 60_000);
+
+  expect(await sendDraft(app, app.tapReport())).toMatchObject({ distanceFromStartM: null });
+});
+
 test('replaces an old fix with a current one that arrives during the wait', async () => {
   const app = await startReporting();
   app.emitPosition(2000, { timestampMs: Date.now() - 30_000 });

@@ -80,6 +80,18 @@ test('offers the draft again when its report could not be stored', async () => {
   expect(app.getDrafts()).toMatchObject([{ id }]);
 });
 
+test('does not offer a draft whose report was delivered without being stored', async () => {
+  const app = await startReporting();
+  const id = app.tapReport();
+  await advanceTime();
+  app.disk.failingOperations.add('setItem');
+  app.reportDrafts.send(id);
+  await advanceTime();
+  await app.restart();
+
+  expect(app.getDrafts()).toEqual([]);
+});
+
 test('deletes the previous photo on a retake', async () => {
   const app = await startReporting();
   const draftId = app.tapReport();

@@ -26,6 +26,15 @@ test('does not delay a report behind a hanging photo', async () => {
   expect(app.server.incidents).toHaveLength(2);
 });
 
+test('interrupts a photo for a new report, and sends it again afterwards', async () => {
+  const app = await startReporting();
+  app.server.nextBehaviours = ['accept', 'hang'];
+  await app.fileReport({ hasPhoto: true });
+  await app.fileReport();
+
+  expect(app.server.incidents).toMatchObject([{ photoKey: 'photo-key' }, { photoKey: null }]);
+});
+
 test('retries a photo after a restart without sending its report again', async () => {
   const app = await startReporting();
   app.server.nextBehaviours = ['accept', 'networkError'];

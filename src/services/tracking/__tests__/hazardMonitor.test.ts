@@ -5,6 +5,12 @@ import {
   buildIncident,
   buildUser,
 } from '../../../../__integration__/support/factories';
+import {
+  createFix,
+  createHairpinRoute,
+  listDistances,
+} from '../../../helpers/__tests__/simulatedDrive';
+import { locateDistance } from '../../../helpers/geometry';
 import { startTracking } from './trackingHarness';
 
 const MINUTE_MS = 60_000;
@@ -74,7 +80,7 @@ test('a crew that lost GPS before a hazard is not alerted again', async () => {
   const { alerter, openEvent } = await approachCrash();
   jest.advanceTimersByTime(15 * MINUTE_MS);
 
-  openEvent.store.setState({ incidents: [{ ...crash, version: 2 }] });
+  openEvent.store.setState({ knownIncidents: [{ ...crash, version: 2 }] });
 
   expect(alerter.raiseAlert).toHaveBeenCalledTimes(1);
 });
@@ -116,7 +122,7 @@ test('alerts although the stored alert history is damaged', async () => {
 test('a hazard filed ahead of a moving car alerts before the next fix', async () => {
   const { alerter, openEvent } = await approachCrash({ incidents: [] });
 
-  openEvent.store.setState({ incidents: [crash] });
+  openEvent.store.setState({ knownIncidents: [crash] });
 
   expect(alerter.raiseAlert).toHaveBeenCalledTimes(1);
 });
@@ -124,9 +130,44 @@ test('a hazard filed ahead of a moving car alerts before the next fix', async ()
 test('a resolved hazard leaves the list before the next fix', async () => {
   const { hazardMonitor, openEvent } = await approachCrash();
 
-  openEvent.store.setState({ incidents: [{ ...crash, status: 'resolved' }] });
+  openEvent.store.setState({ knownIncidents: [{ ...crash, status: 'resolved' }] });
 
   expect(hazardMonitor.store.getState().hazardsAhead).toEqual([]);
+});
+
+describe('with a hazard on the next leg, 100 m away', () => {
+  /** Drives from the start to `endM` on legs of `legLengthM`, with the hazard beside the start. */
+  async function driveFirstLegs(legLengthM: number, endM: number) {
+    const route = createHairpinRoute({ legCount: 2, legLengthM, spacingM: 100 });
+    const distanceFromStartM = route.at(-2).distanceM - 180;
+    const { lat, lng } = locateDistance(route, distanceFromStartM);
+    const incidents = [{ ...crash, lat, lng, distanceFromStartM }];
+    const tracking = await startTracking({ incidents, openedStageRoute: route });
+    for (const distanceM of listDistances(0, endM)) {
+      jest.advanceTimersByTime(1000);
+      const fix = createFix(locateDistance(route, distanceM), { timestampMs: Date.now() });
+      tracking.device.location.emitFix(fix);
+    }
+    return tracking;
+  }
+
+  test('lists it while the road first leads out of the radius', async () => {
+    const { hazardMonitor } = await driveFirstLegs(1500, 100);
+
+    expect(hazardMonitor.store.getState().hazardsAhead).toHaveLength(1);
+  });
+
+  test('sounds when the road returns to it', async () => {
+    const { alerter } = await driveFirstLegs(1500, 3000);
+
+    expect(alerter.raiseAlert.mock.calls).toMatchObject([[{ title: 'Crash in 280 m' }]]);
+  });
+
+  test('sounds at once when the road stays within the radius', async () => {
+    const { alerter } = await driveFirstLegs(250, 60);
+
+    expect(alerter.raiseAlert).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a hazard of another stage on the same road does not alert', async () => {

@@ -15,6 +15,7 @@ import { createTrackingServices } from '../../tracking';
 export async function startTracking({
   device = createFakeDevice(),
   user = buildUser(),
+  incidents = [],
   ...eventState
 }: Record<string, any> = {}) {
   const core = {
@@ -29,7 +30,7 @@ export async function startTracking({
         event: buildEvent(),
         openedStage: buildStage(),
         openedStageRoute: buildStageRoute().routePoints,
-        incidents: [],
+        knownIncidents: incidents,
         ...eventState,
       })),
     },
