@@ -16,12 +16,14 @@ const AUDIO_MODE: AudioMode = {
 
 export function createAlertPlayer(): AlertPlayer {
   const players: Partial<Record<AlertKind, AudioPlayer>> = {};
+  // Set once: each call also switches Android's speakerphone on, which can reroute a phone call.
+  const audioModeChange = setAudioModeAsync(AUDIO_MODE).catch((error: unknown) =>
+    console.warn('Setting the audio mode failed', error),
+  );
 
   return {
     async playSound(kind) {
-      await setAudioModeAsync(AUDIO_MODE).catch((error: unknown) =>
-        console.warn('Setting the audio mode failed', error),
-      );
+      await audioModeChange;
       try {
         const player = (players[kind] ??= createAudioPlayer(ALERT_SIGNALS[kind].soundAsset));
         // A player stays at the end of its sound.

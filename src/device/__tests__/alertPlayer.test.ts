@@ -33,6 +33,13 @@ test('a sound plays in silent mode and lowers other audio', async () => {
   );
 });
 
+test('playing a sound does not set the audio mode again', async () => {
+  const alertPlayer = createAlertPlayer();
+  await alertPlayer.playSound('incident');
+  await alertPlayer.playSound('incident');
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
 test('a repeated sound plays from its start', async () => {
   const alertPlayer = createAlertPlayer();
   await alertPlayer.playSound('incident');

@@ -6,7 +6,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => undefined }));
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { apiUrl: 'https://api.example.org' } },
 }));

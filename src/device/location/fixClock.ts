@@ -2,6 +2,8 @@
 const INTERVAL_TOLERANCE_RATIO = 0.25;
 /** Absorbs the variation in delivery latency that the measured offset contains. */
 const FUTURE_TOLERANCE_MS = 2_000;
+/** Bounds how long one fix with a future timestamp makes the following fixes look out of order. */
+const ORDERING_WINDOW_MS = 10_000;
 
 export type FixClock = {
   /** Records that a fix arrived now. Returns false for a repeated or out-of-order fix. */
@@ -26,10 +28,11 @@ export function createFixClock(): FixClock {
       const arrivalTimeMs = Date.now();
       // An arrival before the previous one means that the device clock was set back.
       if (previous && arrivalTimeMs >= previous.arrivalTimeMs) {
+        const arrivalIntervalMs = arrivalTimeMs - previous.arrivalTimeMs;
         const fixIntervalMs = fixTimeMs - previous.fixTimeMs;
-        if (fixIntervalMs <= 0) return false;
+        if (fixIntervalMs <= 0 && arrivalIntervalMs < ORDERING_WINDOW_MS) return false;
 
-        const intervalErrorMs = Math.abs(arrivalTimeMs - previous.arrivalTimeMs - fixIntervalMs);
+        const intervalErrorMs = Math.abs(arrivalIntervalMs - fixIntervalMs);
         if (intervalErrorMs <= fixIntervalMs * INTERVAL_TOLERANCE_RATIO) {
           offsetMs = arrivalTimeMs - fixTimeMs;
         }

@@ -60,3 +60,10 @@ test('fixes are accepted after the device clock is set back', () => {
   jest.setSystemTime(NOW_MS - YEAR_MS);
   expect(clock.recordArrival(Date.now())).toBe(true);
 });
+
+test('fixes are accepted again 10 s after one fix with a future timestamp', () => {
+  const clock = createFixClock();
+  clock.recordArrival(NOW_MS + YEAR_MS);
+  jest.advanceTimersByTime(10_000);
+  expect(clock.recordArrival(Date.now())).toBe(true);
+});
