@@ -69,6 +69,9 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** Limits text that does not scroll, which would otherwise push the content off the screen. */
+export const PINNED_TEXT_MAX_FONT_SCALE = 1.3;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 
 export const radius = { badge: 6, control: 12, sheet: 16, panel: 24, pill: 999 } as const;

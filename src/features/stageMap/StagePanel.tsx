@@ -29,10 +29,10 @@ export function StagePanel({ stage, incidents, hasLocation, onBack }: Props): Re
     >
       {hasLocation && (
         <>
-          <HintTarget name="position">
+          <HintTarget name="position" isOnPanel>
             <PositionReadout />
           </HintTarget>
-          <HintTarget name="hazards">
+          <HintTarget name="hazards" isOnPanel>
             <StageProgressBar lengthM={stage.lengthM} incidents={incidents} />
           </HintTarget>
         </>
