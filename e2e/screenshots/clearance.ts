@@ -91,7 +91,7 @@ test('release of another stage while driving', async ({ rally, openPhone }) => {
   await waitForAcknowledgeButton(zeroCar);
   await zeroCar.capture('release-with-hazard', ['phone', 'small']);
   await rally.fileIncident(CRASH);
-  await expect(zeroCar.page.getByText('SS1 is not clear')).toBeVisible();
+  await expect(zeroCar.page.getByRole('button', { name: 'SS1 is not clear' })).toBeVisible();
   await zeroCar.capture('release-with-bar', ['phone', 'small']);
 });
 

@@ -1,7 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, shadows, spacing, tones, touchTarget, type Tone } from '../../theme';
+import {
+  PINNED_TEXT_MAX_FONT_SCALE,
+  radius,
+  shadows,
+  spacing,
+  tones,
+  touchTarget,
+  type Tone,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -31,6 +39,8 @@ type Props = {
   trailing?: ReactNode;
   /** Adds a shadow, for a banner above a map or another screen. */
   isFloating?: boolean;
+  /** Limits the font scale, so that the banner leaves room for the screen. Set by `isFloating`. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -43,22 +53,27 @@ export function Banner({
   onDismiss,
   trailing,
   isFloating,
+  isPinned = isFloating,
   style,
 }: Props): ReactElement {
   const { foreground, background } = tones[tone];
   const isCritical = tone === 'critical';
   const hasChevron = onPress && !onDismiss && trailing === undefined;
   const contentStyle = [styles.content, onDismiss && styles.dismissibleContent];
+  const textProps = {
+    style: { color: foreground },
+    ...(isPinned && { maxFontSizeMultiplier: PINNED_TEXT_MAX_FONT_SCALE }),
+  };
 
   const content = (
     <>
       <Icon name={icon} size={isCritical ? 30 : 24} color={foreground} />
       <View style={styles.texts}>
-        <Text variant={isCritical ? 'subtitle' : 'body'} isBold style={{ color: foreground }}>
+        <Text variant={isCritical ? 'subtitle' : 'body'} isBold {...textProps}>
           {title}
         </Text>
         {message ? (
-          <Text variant="label" style={{ color: foreground }}>
+          <Text variant="label" {...textProps}>
             {message}
           </Text>
         ) : null}

@@ -22,6 +22,9 @@ const SIZES = {
   gloved: { minHeight: 72, textVariant: 'subtitle', iconSize: 24 },
 } as const;
 
+/** A larger label would break inside a word in a half-width button. */
+const MAX_FONT_SCALE = 1.5;
+
 type Props = {
   label: string;
   onPress: () => void;
@@ -65,7 +68,13 @@ export function Button({
     >
       {isPending && <ActivityIndicator color={foreground} size="small" aria-hidden />}
       {icon && !isPending && <Icon name={icon} size={iconSize} color={foreground} />}
-      <Text variant={textVariant} isBold isCentered style={[styles.label, { color: foreground }]}>
+      <Text
+        variant={textVariant}
+        isBold
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.label, { color: foreground }]}
+      >
         {label}
       </Text>
     </Touchable>

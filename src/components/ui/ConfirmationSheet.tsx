@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useIsKeyboardVisible } from '../../hooks/device/useIsKeyboardVisible';
 import { Button } from './Button';
 import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
@@ -31,6 +32,9 @@ export function ConfirmationSheet({
   children,
   ...sheetProps
 }: Props): ReactElement {
+  // Above the keyboard of a small phone, a second button would leave no room for a text field.
+  const hasCancelButton = !useIsKeyboardVisible();
+
   return (
     <Sheet
       {...sheetProps}
@@ -43,7 +47,9 @@ export function ConfirmationSheet({
             isPending={isPending}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+          {hasCancelButton && (
+            <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+          )}
         </>
       }
     >

@@ -5,9 +5,10 @@ import { spacing, type Tone } from '../../theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useHasIllustrationSpace } from './useHasIllustrationSpace';
 
 type Props = {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   tone?: Tone;
@@ -17,9 +18,11 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, message, tone, children, style }: Props): ReactElement {
+  const hasIllustrationSpace = useHasIllustrationSpace();
+
   return (
     <View style={[styles.state, style]}>
-      <IconTile icon={icon} tone={tone} isLarge />
+      {icon && hasIllustrationSpace && <IconTile icon={icon} tone={tone} isLarge />}
       <View style={styles.texts}>
         <Text role="heading" variant="subtitle" isCentered>
           {title}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, touchTarget } from '../../theme';
+import { PINNED_TEXT_MAX_FONT_SCALE, spacing, touchTarget } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -28,7 +28,8 @@ export function HeaderBar({
   isCompact,
   isOnPanel,
 }: HeaderBarProps & { isOnPanel?: boolean }): ReactElement {
-  const availableWidth = useWindowDimensions().width - CONTROLS_WIDTH_DP;
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = (width - CONTROLS_WIDTH_DP) / fontScale;
   const largeVariant =
     title.length * TITLE_CHARACTER_WIDTH_DP > availableWidth ? 'subtitle' : 'title';
 
@@ -49,11 +50,17 @@ export function HeaderBar({
           variant={isCompact ? 'heading' : largeVariant}
           tone={isOnPanel ? 'inverse' : 'primary'}
           numberOfLines={isCompact ? 1 : 2}
+          maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" tone={isOnPanel ? 'panelSecondary' : 'secondary'} numberOfLines={2}>
+          <Text
+            variant="label"
+            tone={isOnPanel ? 'panelSecondary' : 'secondary'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

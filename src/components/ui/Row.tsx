@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import { colors, spacing, touchTarget, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -7,6 +7,9 @@ import { IconTile } from './IconTile';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Above this scale the title needs the icon tile's width. */
+const ICON_MAX_FONT_SCALE = 1.4;
 
 export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> & {
   title: string;
@@ -37,9 +40,10 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const hasChevron = onPress !== undefined && trailing === undefined;
+  const hasIconSpace = useWindowDimensions().fontScale <= ICON_MAX_FONT_SCALE;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && hasIconSpace ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <Text isBold={isTitleBold} tone={tone === 'danger' ? 'danger' : 'primary'}>
           {title}

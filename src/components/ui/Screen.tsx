@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, CONTENT_MAX_WIDTH_DP, spacing } from '../../theme';
+import { useScrollDivider } from './useScrollDivider';
 
 /** The height of the bar above the navigator, which a screen's own layout does not include. */
 export const ScreenTopOffsetContext = createContext(0);
@@ -40,6 +41,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const topOffset = useContext(ScreenTopOffsetContext);
+  const { scrollViewProps, dividerStyle } = useScrollDivider();
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
   const bodyStyle = [
@@ -60,6 +62,7 @@ export function Screen({
       <View style={[styles.fill, sideInsets]}>
         {isScrollable ? (
           <ScrollView
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[bodyStyle, contentStyle]}
             refreshControl={
@@ -74,7 +77,14 @@ export function Screen({
           <View style={[bodyStyle, styles.fill, contentStyle]}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.column, styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>
+          <View
+            style={[
+              styles.column,
+              styles.footer,
+              dividerStyle,
+              { paddingBottom: bottomInset + spacing.lg },
+            ]}
+          >
             {footer}
           </View>
         )}

@@ -12,7 +12,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, CONTENT_MAX_WIDTH_DP, radius, spacing } from '../../theme';
+import {
+  colors,
+  CONTENT_MAX_WIDTH_DP,
+  PINNED_TEXT_MAX_FONT_SCALE,
+  radius,
+  spacing,
+} from '../../theme';
 import { IconButton } from './IconButton';
 import { OpenSheetCountContext } from './SheetHost';
 import { Subtitle } from './Subtitle';
@@ -20,6 +26,7 @@ import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { useIsScreenFocused } from './useIsScreenFocused';
 import { usePrefersReducedMotion } from './usePrefersReducedMotion';
+import { useScrollDivider } from './useScrollDivider';
 
 const ENTRY_DURATION_MS = 200;
 const ENTRY_DISTANCE_DP = 80;
@@ -68,6 +75,7 @@ function SheetContent({
   const insets = useSafeAreaInsets();
   const translateY = useEntryOffset();
   const setOpenSheetCount = useContext(OpenSheetCountContext);
+  const { scrollViewProps, dividerStyle } = useScrollDivider();
   useBackButton(onClose);
 
   useEffect(() => {
@@ -94,21 +102,29 @@ function SheetContent({
       >
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text role="heading" variant="subtitle">
+            <Text
+              role="heading"
+              variant="subtitle"
+              maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+            >
               {title}
             </Text>
-            <Subtitle text={subtitle} />
+            <Subtitle text={subtitle} maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE} />
           </View>
           <IconButton icon="close" label="Close" color={colors.textSecondary} onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...scrollViewProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, footer ? styles.contentAboveFooter : null]}
+          >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer, dividerStyle]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -159,5 +175,6 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, paddingTop: 10, paddingBottom: spacing.sm },
   content: { paddingHorizontal: spacing.gutter, gap: spacing.md },
-  footer: { paddingTop: spacing.gutter, gap: spacing.sm },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md, gap: spacing.sm },
 });

@@ -46,7 +46,11 @@ export function TextField({
       style={style}
     >
       <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
-        {icon && <Icon name={icon} color={colors.textSecondary} />}
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color={colors.textSecondary} />
+          </View>
+        )}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
@@ -61,7 +65,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, isGloved && styles.glovedInput, multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            icon && styles.inputAfterIcon,
+            isGloved && styles.glovedInput,
+            multiline && styles.multilineInput,
+          ]}
         />
       </View>
     </Field>
@@ -69,13 +78,13 @@ export function TextField({
 }
 
 const BORDER_WIDTH_DP = 2;
+/** The input holds the padding, so that the whole box takes a tap. */
+const INPUT_PADDING_DP = spacing.lg - BORDER_WIDTH_DP;
 
 const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.lg - BORDER_WIDTH_DP,
     borderRadius: radius.control,
     borderWidth: BORDER_WIDTH_DP,
     borderColor: colors.field,
@@ -88,13 +97,15 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 56 - 2 * BORDER_WIDTH_DP,
-    paddingHorizontal: 0,
+    paddingHorizontal: INPUT_PADDING_DP,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  icon: { position: 'absolute', left: INPUT_PADDING_DP, pointerEvents: 'none' },
+  inputAfterIcon: { paddingLeft: INPUT_PADDING_DP + 30 },
   glovedInput: { minHeight: touchTarget.gloved - 2 * BORDER_WIDTH_DP },
   multilineInput: { minHeight: 88, paddingVertical: 14, textAlignVertical: 'top' },
   counter: { alignSelf: 'flex-end' },

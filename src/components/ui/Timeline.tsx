@@ -39,16 +39,22 @@ export function Timeline({ steps }: Props): ReactElement {
                 {hasNext && <View style={styles.connector} />}
               </View>
               <View style={[styles.texts, hasNext && styles.spacedTexts]}>
-                <Text isBold tone={state === 'upcoming' ? 'secondary' : 'primary'}>
-                  {title}
-                </Text>
+                <View style={styles.titleLine}>
+                  <Text
+                    isBold
+                    tone={state === 'upcoming' ? 'secondary' : 'primary'}
+                    style={styles.title}
+                  >
+                    {title}
+                  </Text>
+                  {time ? (
+                    <Text variant="label" tone="secondary" isTabular style={styles.time}>
+                      {time}
+                    </Text>
+                  ) : null}
+                </View>
                 <Subtitle text={detail} />
               </View>
-              {time ? (
-                <Text variant="label" tone="secondary" isTabular style={styles.time}>
-                  {time}
-                </Text>
-              ) : null}
             </View>
           );
         })}
@@ -63,5 +69,13 @@ const styles = StyleSheet.create({
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   texts: { flex: 1 },
   spacedTexts: { paddingBottom: 14 },
+  // The time moves below a title that leaves it no room.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   time: { paddingTop: 2 },
 });

@@ -40,6 +40,7 @@ export { Timeline, type TimelineStep } from './Timeline';
 export { ToggleRow } from './ToggleRow';
 export { Touchable } from './Touchable';
 export { useBackButton } from './useBackButton';
+export { useHasIllustrationSpace } from './useHasIllustrationSpace';
 export { useIsScreenFocused } from './useIsScreenFocused';
 export { usePrefersReducedMotion } from './usePrefersReducedMotion';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -43,6 +43,7 @@ export function AlertBar({ alert, otherCount, onOpen, onDismiss }: Props): React
         message={joinDetails(alert.body, otherCount > 0 && `${otherCount} more`)}
         onPress={alert.topic === 'role' ? undefined : openSubject}
         onDismiss={alert.isRepeating ? undefined : onDismiss}
+        isPinned
         style={styles.banner}
       />
     </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 
-import { Button, OfflineNotice, Text } from '../../components/ui';
+import { Button, OfflineNotice } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { isUnseen } from '../../helpers/incidents';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
@@ -82,19 +82,14 @@ export function BoardList({ board }: Props): ReactElement {
       }
       ListEmptyComponent={<BoardPlaceholder board={board} />}
       ListFooterComponent={
-        <>
-          {hiddenCount > 0 && visibleIncidents.length > 0 && (
-            <Button
-              label={`Show ${hiddenCount} hidden by filters`}
-              variant="link"
-              size="small"
-              onPress={() => setFilters(NO_FILTERS)}
-            />
-          )}
-          <Text variant="caption" tone="secondary" isCentered style={styles.note}>
-            Alerts need the app on screen.
-          </Text>
-        </>
+        hiddenCount > 0 && visibleIncidents.length > 0 ? (
+          <Button
+            label={`Show ${hiddenCount} hidden by filters`}
+            variant="link"
+            size="small"
+            onPress={() => setFilters(NO_FILTERS)}
+          />
+        ) : null
       }
     />
   );
@@ -104,5 +99,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.xs, paddingBottom: spacing.xs },
   row: { paddingBottom: spacing.sm },
-  note: { paddingTop: spacing.sm },
 });

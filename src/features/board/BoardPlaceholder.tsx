@@ -34,7 +34,6 @@ export function BoardPlaceholder({ board }: Props): ReactElement {
   if (hiddenCount > 0) {
     return (
       <EmptyState
-        icon="funnel-outline"
         title="Nothing matches"
         message={`The filters hide ${formatCount(hiddenCount, 'incident')}.`}
       >

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui';
 import { useStartReport } from '../../hooks/reports/useStartReport';
 import type { Stage } from '../../services/api/types';
-import { radius, shadows } from '../../theme';
+import { radius, shadows, touchTarget } from '../../theme';
 import { StageChoiceSheet } from './StageChoiceSheet';
 
 type Props = { stages: Stage[] };
@@ -35,5 +35,5 @@ export function BoardReportButton({ stages }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.pill, boxShadow: shadows.floating },
+  button: { minHeight: touchTarget.gloved, borderRadius: radius.pill, boxShadow: shadows.floating },
 });

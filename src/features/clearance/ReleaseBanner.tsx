@@ -1,23 +1,33 @@
 import { type ReactElement, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, IconButton, Text, useBackButton } from '../../components/ui';
+import {
+  Icon,
+  IconButton,
+  Text,
+  useBackButton,
+  useHasIllustrationSpace,
+} from '../../components/ui';
 import { formatLength, joinDetails } from '../../helpers/format';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useStartReport } from '../../hooks/reports/useStartReport';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import type { Stage } from '../../services/api/types';
-import { colors, CONTENT_MAX_WIDTH_DP, radius, spacing, touchTarget } from '../../theme';
+import {
+  colors,
+  CONTENT_MAX_WIDTH_DP,
+  PINNED_TEXT_MAX_FONT_SCALE,
+  radius,
+  spacing,
+  touchTarget,
+} from '../../theme';
 import { HazardBanner } from '../alerts/HazardBanner';
 import { REPORT_BUTTON_MARGIN_DP, ReportButton } from '../stageMap/ReportButton';
 import { AcknowledgeAction } from './AcknowledgeAction';
 import { getReleaseBannerState } from './releaseBannerState';
 import { ReleaseHazards } from './ReleaseHazards';
 import type { PendingRelease } from './usePendingRelease';
-
-/** On a shorter screen the emblem is left out, so that the hazards stay in view. */
-const EMBLEM_MIN_HEIGHT_DP = 700;
 
 type Props = PendingRelease & { isBelowAlertBar: boolean };
 
@@ -33,8 +43,8 @@ export function ReleaseBanner({
   isBelowAlertBar,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - (openedStage ? touchTarget.report : 0);
-  const hasEmblem = freeHeight >= EMBLEM_MIN_HEIGHT_DP && !isBelowAlertBar;
+  const hasEmblem =
+    useHasIllustrationSpace(openedStage ? touchTarget.report : 0) && !isBelowAlertBar;
   const { timezone } = useOpenEvent();
   const status = useConnectionStatus();
   const banner = getReleaseBannerState({ stage, request, status, timezone });
@@ -87,10 +97,15 @@ export function ReleaseBanner({
           >
             {banner.title}
           </Text>
-          <Text variant="heading" tone="inverse" isCentered>
+          <Text
+            variant="heading"
+            tone="inverse"
+            isCentered
+            maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+          >
             {joinDetails(stage.name, formatLength(stage.lengthM))}
           </Text>
-          <Text tone="inverse" isCentered>
+          <Text tone="inverse" isCentered maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}>
             {banner.message}
           </Text>
         </View>

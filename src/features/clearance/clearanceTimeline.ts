@@ -19,7 +19,7 @@ type Entry = Omit<TimelineStep, 'key' | 'time'> & { occurredAt: string | null };
 type PastEntry = Entry & { occurredAt: string };
 
 const FUTURE_STEPS = [
-  { title: 'RACB requests release', detail: 'When every post is ready' },
+  { title: 'RACB request', detail: 'When every post is ready' },
   { title: 'HQ decision', detail: 'Approves or rejects' },
   { title: '0 car acknowledges', detail: 'The stage is then cleared' },
 ];

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
 import { HALO_SIZE } from './markers';
@@ -20,12 +20,17 @@ export const UserMarker = memo(function UserMarker({ heading }: Props): ReactEle
         strokeWidth={3}
       />
       {heading !== null && (
-        <Path
-          testID="heading-arrow"
-          d="M0 -10L7.5 8L0 4L-7.5 8Z"
-          fill={colors.card}
-          transform={`rotate(${heading})`}
-        />
+        <G testID="heading-arrow" transform={`rotate(${heading})`}>
+          <Path d="M0 -10L7.5 8L0 4L-7.5 8Z" fill={colors.card} />
+          {/* This pointer stays visible when the pin of the user's own report covers the arrow. */}
+          <Path
+            d="M0 -38L9 -24Q0 -27 -9 -24Z"
+            fill={colors.accent}
+            stroke={colors.card}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+        </G>
       )}
     </Svg>
   );

@@ -33,7 +33,11 @@ export function AlertSettings(): ReactElement {
         <ToggleRow
           icon={isSoundEnabled ? 'volume-high-outline' : 'volume-mute-outline'}
           title="Sound"
-          subtitle={isSoundEnabled ? 'On screen, plays on silent too' : 'Alerts only vibrate'}
+          subtitle={
+            isSoundEnabled
+              ? 'Plays on silent too while the app is on screen'
+              : 'Alerts only vibrate'
+          }
           value={isSoundEnabled}
           onValueChange={(value) => setPreferences({ isSoundEnabled: value })}
         />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../components/ui';
 import { CLEARED_STATE_TEXTS, type ClearedState } from '../../helpers/clearedStage';
-import { colors, radius, spacing } from '../../theme';
+import { colors, PINNED_TEXT_MAX_FONT_SCALE, radius, spacing } from '../../theme';
 
 const APPEARANCES = {
   confirmed: { icon: 'flag', color: colors.onPanel.success, background: colors.panelRaised },
@@ -24,7 +24,13 @@ export function ClearedStrip({ state }: Props): ReactElement {
   return (
     <View role="alert" style={[styles.strip, { backgroundColor: background }]}>
       <Icon name={icon} color={color} />
-      <Text variant="label" tone="inverse" isBold maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Text
+        variant="label"
+        tone="inverse"
+        isBold
+        maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {CLEARED_STATE_TEXTS[state]}
       </Text>
     </View>

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, IconTile, Text } from '../../components/ui';
+import { Button, Card, IconTile, Text, useHasIllustrationSpace } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import type { LocationPermissionState } from '../../services/device';
 import { radius, spacing } from '../../theme';
-
-/** In a shorter window the icon would push the button out of view. */
-const ICON_MIN_WINDOW_HEIGHT_DP = 700;
 
 const TEXTS = {
   undetermined: {
@@ -31,12 +28,12 @@ type Props = { permission: Exclude<LocationPermissionState, 'granted'> };
 /** Explains the permission in place of the map. A sheet would cover Report. */
 export function LocationCard({ permission }: Props): ReactElement {
   const { device, permissions } = useServices();
-  const { height } = useWindowDimensions();
+  const hasIcon = useHasIllustrationSpace();
   const { title, message } = TEXTS[permission];
 
   return (
     <Card style={styles.card}>
-      {height >= ICON_MIN_WINDOW_HEIGHT_DP && <IconTile icon="location-outline" isLarge />}
+      {hasIcon && <IconTile icon="location-outline" isLarge />}
       <Text role="heading" variant="subtitle" isCentered>
         {title}
       </Text>

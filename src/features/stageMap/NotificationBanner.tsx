@@ -18,7 +18,7 @@ export function NotificationBanner(): ReactElement | null {
       tone="info"
       icon="notifications"
       title="Allow notifications"
-      message="For alerts with the screen locked"
+      message="Tap to get alerts with the screen locked"
       onPress={() => void requestPermission('notifications')}
     />
   ) : (
