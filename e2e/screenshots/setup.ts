@@ -55,6 +55,10 @@ test('event setup', async ({ openPhone, demoRally }) => {
   await openEventSetup(page);
   await phone.capture('overview', ALL_SIZES);
 
+  await getButton(page, /^Edit event details/).click();
+  await phone.capture('event-edit');
+  await getButton(page, 'Back').click();
+
   await getButton(page, /^Edit SS3/).click();
   await phone.capture('stage-in-use');
   await getButton(page, /^Add another run/).click();

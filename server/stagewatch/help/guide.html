@@ -60,7 +60,7 @@
 
   <h2>Before the stage</h2>
   <ol>
-    <li><p><b>Join while you have signal</b>Enter your organiser’s invite code. The routes then download and stay on your phone.</p></li>
+    <li><p><b>Join while you have signal</b>Enter your organiser’s invite code and open the event. Its routes then download and stay on your phone.</p></li>
     <li><p><b>Test the alert</b>It’s in Settings. Turn the volume up until you can hear it over an engine.</p></li>
     <li><p><b>Open your stage and leave it open</b>Allow precise location and notifications. Alerts then work with the screen locked. Bring a charger.</p></li>
   </ol>
@@ -81,13 +81,14 @@
   <h2>Did it arrive?</h2>
   <ul class="states">
     <li><span class="chip warning">Queued</span>HQ doesn’t have it yet. It’s saved on your phone and goes out when the signal returns. If it’s urgent, use the radio.</li>
+    <li><span class="chip danger">Failed</span>HQ doesn’t have it, and it won’t go out by itself. Use the radio, then tap the banner to see why.</li>
     <li><span class="chip success">Delivered</span>It’s on HQ’s board.</li>
     <li><span class="chip success">Seen by HQ</span>Someone at race control has opened it.</li>
   </ul>
 
   <h2>Hazard alerts</h2>
   <ul>
-    <li><p><b>As you approach</b>Your phone sounds, vibrates and counts down the distance. Each hazard sounds once in 10 minutes.</p></li>
+    <li><p><b>As you approach</b>Your phone sounds, vibrates and counts down the distance. Each hazard sounds once in 10 minutes, and only while you’re moving.</p></li>
     <li><p><b>Keep it able to sound</b>A locked iPhone in silent mode plays no alert sound. On any phone, swiping Stagewatch away stops the alerts.</p></li>
     <li><p><b>Without signal</b>Your phone only knows the hazards it had already received. A quiet phone doesn’t mean a clear road.</p></li>
   </ul>
