@@ -18,7 +18,7 @@ export function NotificationBanner(): ReactElement | null {
       tone="info"
       icon="notifications"
       title="Allow notifications"
-      message="Tap to get alerts with the screen locked"
+      message="Tap for alerts on a locked screen"
       onPress={() => void requestPermission('notifications')}
     />
   ) : (
