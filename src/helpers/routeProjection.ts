@@ -17,9 +17,10 @@ const MAX_HISTORY_AGE_MS = 5 * 60_000;
 /** The growth of the tolerated mismatch between road and straight-line travel during a gap. */
 const TRAVEL_ERROR_MPS = 5;
 
-const TRAVEL_MISMATCH_WEIGHT = 2;
-const OPPOSITE_HEADING_COST = 3;
-const U_TURN_COST = 8;
+// Motion outweighs the offset from the road, because GPS error drifts to one side for many fixes.
+const TRAVEL_MISMATCH_WEIGHT = 6;
+const OPPOSITE_HEADING_COST = 9;
+const U_TURN_COST = 24;
 /** Paid per fix by every hypothesis but the readout, so that noise never swaps two equal laps. */
 const RUNNER_UP_COST = 0.3;
 /** Without history, prefer the stage direction, then the first lap. */

@@ -121,6 +121,13 @@ describe.each([
   });
 });
 
+test('holds the hairpin leg while the GPS error drifts toward the next leg', () => {
+  const distancesM = listDistances(0, hairpinRoute.at(-1).distanceM, 8);
+  const options = { correlation: 0.97, headingNoise: null };
+
+  expect(measureHitRate(hairpinRoute, distancesM, options)).toBeGreaterThanOrEqual(0.99);
+});
+
 test('corrects a wrong first lap once the car takes the exit', () => {
   const errorsM = measureErrors(twoLapRoute, listDistances(3000, 4400), {});
 
@@ -162,6 +169,10 @@ test.each([
   const distancesM = [...listDistances(0, postDistanceM), ...Array(600).fill(postDistanceM)];
 
   expect(measureHitRate(route, distancesM)).toBeGreaterThanOrEqual(0.99);
+});
+
+test('a post that opens the stage on a later hairpin leg gets the km of that leg', () => {
+  expect(measureHitRate(hairpinRoute, Array(60).fill(800), { noiseM: 2 })).toBe(1);
 });
 
 test('any sequence of fixes gives distances between start and finish', () => {

@@ -65,6 +65,8 @@ export type DriveOptions = {
   seed?: number;
   /** The standard deviation on each axis. */
   noiseM?: number;
+  /** The correlation between the errors of consecutive fixes, from 0 to 1. */
+  correlation?: number;
   /** The standard deviation in degrees. Null gives fixes without a heading. */
   headingNoise?: number | null;
 };
@@ -73,15 +75,19 @@ export type DriveOptions = {
 export function simulateDrive(
   routePoints: RoutePoint[],
   distancesM: number[],
-  { seed = 1, noiseM = 10, headingNoise = null }: DriveOptions = {},
+  { seed = 1, noiseM = 10, correlation = 0, headingNoise = null }: DriveOptions = {},
 ): PositionFix[] {
   const drawNormal = createNormalSource(seed, 3 * distancesM.length);
+  let [eastM, northM] = [0, 0];
+  const drawError = (previousM: number) =>
+    correlation * previousM + Math.sqrt(1 - correlation ** 2) * drawNormal() * noiseM;
   return distancesM.map((distanceM, index) => {
+    [eastM, northM] = [drawError(eastM), drawError(northM)];
     const point = locateDistance(routePoints, distanceM);
     const travelM = distanceM - (distancesM[index - 1] ?? distanceM);
     const heading = point.heading + (travelM < 0 ? 180 : 0);
     const hasHeading = headingNoise !== null && travelM !== 0;
-    return createFix(offsetCoordinate(point, drawNormal() * noiseM, drawNormal() * noiseM), {
+    return createFix(offsetCoordinate(point, eastM, northM), {
       // Phones report the radius that holds 68% of fixes, which is 1.5 standard deviations.
       accuracyM: Math.max(1.5 * noiseM, 3),
       heading: hasHeading ? (heading + drawNormal() * headingNoise + 360) % 360 : null,
