@@ -32,14 +32,20 @@ export function createReportingServices(
     onDelivered: (data: Incident) => eventCache.applyMessage({ type: 'incident.updated', data }),
   });
   const reportDrafts = createReportDrafts({ ...common, reportQueue, trackerStore });
-  const unsubscribe = subscribeToFlushTriggers(reportQueue, core, trackerStore);
-  reportQueue.load().then(reportDrafts.load).catch(logStorageError);
+  const unsubscribeTriggers = subscribeToFlushTriggers(reportQueue, core, trackerStore);
+  // The queue repeats a failed load, and the drafts follow the one that succeeds.
+  const unsubscribeLoad = reportQueue.store.subscribe(({ loadStatus }, previous) => {
+    const hasJustLoaded = loadStatus === 'loaded' && previous.loadStatus !== 'loaded';
+    if (hasJustLoaded) reportDrafts.load().catch(logStorageError);
+  });
+  void reportQueue.load();
 
   return {
     reportQueue,
     reportDrafts,
     disposeReporting() {
-      unsubscribe();
+      unsubscribeTriggers();
+      unsubscribeLoad();
       reportQueue.stop();
     },
   };

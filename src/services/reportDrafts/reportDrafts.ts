@@ -93,7 +93,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
       const { records } = await recordStorage.readAll();
       for (const draft of records) {
         // A process that was killed during Send leaves the report in both stores.
-        if (queuedIds.has(draft.id)) recordStorage.remove(draft).catch(logStorageError);
+        if (queuedIds.has(draft.id)) removeWhenRedundant(draft);
         else if (!findDraft(draft.id)) saveDraft({ ...draft, isAwaitingFix: false });
       }
     },

@@ -92,6 +92,20 @@ test('does not offer a draft whose report was delivered without being stored', a
   expect(app.getDrafts()).toEqual([]);
 });
 
+test('offers a draft once the storage can be read again', async () => {
+  const app = await startReporting();
+  const id = app.tapReport();
+  await advanceTime();
+  app.disk.failingOperations.add('getAllKeys');
+  await app.restart();
+
+  app.disk.failingOperations.clear();
+  app.reportQueue.flush();
+  await advanceTime();
+
+  expect(app.getDrafts()).toMatchObject([{ id }]);
+});
+
 test('deletes the previous photo on a retake', async () => {
   const app = await startReporting();
   const draftId = app.tapReport();
