@@ -1,11 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  APPROVED_REQUEST,
-  pressButton,
-  RELEASED_REQUEST,
-  renderWithRequests,
-} from './support/clearance';
+import { APPROVED_REQUEST, RELEASED_REQUEST, renderWithRequests } from './support/clearance';
 import {
   buildClearanceOverride,
   buildClearanceRequest,
@@ -13,6 +8,7 @@ import {
   buildStage,
 } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
+import { pressButton } from './support/pressButton';
 import { advanceTime } from './support/renderApp';
 
 function buildRejectedRequest(request, rejectionReason) {

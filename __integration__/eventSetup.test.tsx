@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildClearanceRequest, buildEvent, buildStage } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
+import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
-import { pickDate, pressButton, pressRadio, renderEventSetup } from './support/setup';
+import { pickDate, pressRadio, renderEventSetup } from './support/setup';
 
 async function renderNewEventForm() {
   const app = await renderApp({ startScreen: 'events', events: [], stages: [] });

@@ -7,7 +7,7 @@ import { advanceTime, renderApp } from './support/renderApp';
 const MARK_SEEN_ROUTE = 'POST /incidents/:incidentId/mark-seen';
 const RESOLVE_ROUTE = 'POST /incidents/:incidentId/resolve';
 
-async function pressButton(name) {
+async function pressLastButton(name) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
   await advanceTime(100);
 }
@@ -21,7 +21,7 @@ async function openIncident(role, overrides, { beforeOpen, ...options } = {}) {
     app.device.server.setRoute(route, () => ({ ...incident, ...changes, version: 2 }));
   setActionRoute(MARK_SEEN_ROUTE, { seenAt: RECORD_TIME });
   await act(async () => beforeOpen?.(app.device));
-  await pressButton(/, km 3\.4, \w+$/);
+  await pressLastButton(/, km 3\.4, \w+$/);
   return { ...app, setActionRoute };
 }
 
@@ -74,7 +74,7 @@ test('the response to Resolve updates the screen without a live message', async 
   const { setActionRoute } = await openIncident('HQ', {});
   setActionRoute(RESOLVE_ROUTE, { status: 'resolved' });
 
-  await pressButton('Resolve');
+  await pressLastButton('Resolve');
 
   expect(screen.getByRole('button', { name: 'Reopen' })).toBeOnTheScreen();
 });
@@ -82,7 +82,7 @@ test('the response to Resolve updates the screen without a live message', async 
 test('resolving a Critical incident waits for a confirmation', async () => {
   const { device } = await openIncident('HQ', { severity: 3 });
 
-  await pressButton('Resolve');
+  await pressLastButton('Resolve');
 
   expect(screen.getByText('Resolve this Critical incident?')).toBeOnTheScreen();
   expect(device.server.getRequests(RESOLVE_ROUTE)).toEqual([]);
@@ -92,7 +92,7 @@ test('a failed Resolve says so and leaves the incident open', async () => {
   const { device } = await openIncident('HQ', {});
   act(() => device.setSignal(false));
 
-  await pressButton('Resolve');
+  await pressLastButton('Resolve');
 
   expect(screen.getByText(/^Not resolved\./)).toBeOnTheScreen();
   expect(screen.queryByText('Resolved')).toBeNull();
@@ -102,7 +102,7 @@ describe('an incident that HQ reassigns while Medical has it open', () => {
   async function reassignOpenIncident() {
     const incident = buildIncident({ assignedRole: 'MED', reporterId: 'user-2' });
     const { data, emitMessage } = await renderApp({ role: 'MED', incidents: [incident] });
-    await pressButton(/km 3\.4, reported by/);
+    await pressLastButton(/km 3\.4, reported by/);
     data.incidents = [{ ...incident, assignedRole: 'REC', version: 2 }];
     await emitMessage({ type: 'incident.removed', data: { id: incident.id, version: 2 } });
     await advanceTime(100);

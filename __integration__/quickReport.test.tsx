@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFix, buildIncident } from './support/factories';
+import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
-import { pressButton } from './support/reporting';
 
 async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ startScreen: 'stageMap', ...options });

@@ -1,13 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  APPROVED_REQUEST,
-  pressButton,
-  RELEASED_REQUEST,
-  renderWithRequests,
-} from './support/clearance';
+import { APPROVED_REQUEST, RELEASED_REQUEST, renderWithRequests } from './support/clearance';
 import { buildClearanceRequest, buildIncident, buildStage } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
+import { pressButton } from './support/pressButton';
 import { advanceTime } from './support/renderApp';
 
 const ACKNOWLEDGE_ROUTE = 'POST /clearance/:id/ack';

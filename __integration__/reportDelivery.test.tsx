@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from './support/fakeServer';
+import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
-import { fileReport, pressButton } from './support/reporting';
+import { fileReport } from './support/reporting';
 
 async function renderWithFailedReport() {
   const app = await renderApp({ startScreen: 'stageMap' });

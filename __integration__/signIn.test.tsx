@@ -2,12 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
+import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function enterCode(code: string) {
   fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);

@@ -4,7 +4,8 @@ import type { RouteOption } from '../src/services/api/types';
 import { buildStage, buildStageRoute } from './support/factories';
 import type { FakeDevice } from './support/fakeDevice';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton, pressRadio, renderEventSetup } from './support/setup';
+import { pressButton } from './support/pressButton';
+import { pressRadio, renderEventSetup } from './support/setup';
 
 const NEW_STAGE = buildStage({ id: 'stage-2', number: 2, name: 'Mont Rigi', status: 'closed' });
 

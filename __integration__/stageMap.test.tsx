@@ -4,6 +4,7 @@ import * as stageActions from '../src/features/stageMap/StageActions';
 import * as stagePanel from '../src/features/stageMap/StagePanel';
 import { buildFix, buildIncident, buildStage } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
+import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
 
 function buildHazard(id: string, distanceFromStartM: number | null, overrides = {}) {
@@ -19,11 +20,6 @@ async function renderStageMap(options: Parameters<typeof renderApp>[0] = {}) {
     }
   }
   return { ...app, driveThrough };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test('the hazard banner counts down and leaves once the hazard is passed', async () => {

@@ -1,7 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildClearanceRequest, RECORD_TIME } from './factories';
-import { advanceTime, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 export const APPROVED_REQUEST = buildClearanceRequest({
   state: 'approved',
@@ -18,9 +16,4 @@ export const RELEASED_REQUEST = buildClearanceRequest({
 
 export function renderWithRequests(role, requests, options = {}) {
   return renderApp({ role, clearance: { requests, overrides: [] }, ...options });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }

@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from './pressButton';
 import { advanceTime, renderApp } from './renderApp';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
 
 export async function pressRadio(name: string) {
   fireEvent.press(await screen.findByRole('radio', { name }));
