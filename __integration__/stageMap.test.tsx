@@ -76,6 +76,16 @@ test('an assigned hazard alerts on a stage that is first opened without signal',
   expect(screen.getByText('Debris in 250 m')).toBeOnTheScreen();
 });
 
+test('an assignment shows on a stage that is first opened without signal', async () => {
+  const incidents = [buildHazard('debris', 5000, { assignedRole: 'MED' })];
+  const { device } = await renderStageMap({ role: 'MED', startScreen: 'event', incidents });
+  act(() => device.setSignal(false));
+
+  await pressButton(/^SS1,? Forest/);
+
+  expect(screen.getByRole('button', { name: 'Incidents, 1 unresolved' })).toBeOnTheScreen();
+});
+
 test('a position update re-renders neither the panel nor the actions', async () => {
   const spies = [jest.spyOn(stagePanel, 'StagePanel'), jest.spyOn(stageActions, 'StageActions')];
   const { driveThrough } = await renderStageMap({ incidents: [buildHazard('debris', 5000)] });

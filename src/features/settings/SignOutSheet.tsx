@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, ConfirmationSheet } from '../../components/ui';
 import { useQueueSummary } from '../../hooks/reports/useQueueSummary';
+import { useReportDrafts } from '../../hooks/reports/useReportDrafts';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { getSignOutWarning } from './describeQueue';
 
@@ -9,7 +10,7 @@ type Props = { isVisible: boolean; onClose: () => void };
 
 export function SignOutSheet(props: Props): ReactElement {
   const signOut = useSignOut();
-  const warning = getSignOutWarning(useQueueSummary());
+  const warning = getSignOutWarning(useQueueSummary(), useReportDrafts().length);
 
   return (
     <ConfirmationSheet

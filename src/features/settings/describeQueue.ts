@@ -12,9 +12,10 @@ export function getQueueChip(summary: QueueSummary): { label: string; tone: Tone
 }
 
 /** Returns what a sign-out leaves unsent, or null when the queue is known to be empty. */
-export function getSignOutWarning(summary: QueueSummary): string | null {
+export function getSignOutWarning(summary: QueueSummary, draftCount: number): string | null {
   const reportCount = summary.queuedCount + summary.failedCount;
   if (reportCount > 0) return `${formatCount(reportCount, 'report')} not sent yet`;
+  if (draftCount > 0) return `${formatCount(draftCount, 'unfinished report')} not sent yet`;
   if (summary.photoCount > 0) {
     return `${formatCount(summary.photoCount, 'photo')} not sent yet`;
   }

@@ -4,8 +4,9 @@ import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { usePermissions } from '../../hooks/device/usePermissions';
 import { useStageIncidents } from '../../hooks/incidents/useStageIncidents';
 import { useStartReport } from '../../hooks/reports/useStartReport';
+import { useKnownIncidents } from '../../hooks/tracking/useKnownIncidents';
 import { useServerNow } from '../../hooks/useServerNow';
-import type { Incident, Stage } from '../../services/api/types';
+import type { Stage } from '../../services/api/types';
 import { HintTour } from '../hints/HintTour';
 import { PinChoiceSheet } from '../map/PinChoiceSheet';
 import { type PinChoice, usePinChoice } from '../map/usePinChoice';
@@ -18,12 +19,11 @@ import { StagePanel } from './StagePanel';
 import { StageRouteMap } from './StageRouteMap';
 import { useStageCamera } from './useStageCamera';
 
-const NO_INCIDENTS: Incident[] = [];
-
 type Props = { stage: Stage; onBack: () => void };
 
 export function StageMapView({ stage, onBack }: Props): ReactElement {
-  const incidents = useStageIncidents(stage.id).data ?? NO_INCIDENTS;
+  const knownIncidents = useKnownIncidents(stage.id);
+  const incidents = useStageIncidents(stage.id).data ?? knownIncidents;
   const { location } = usePermissions();
   const stageCamera = useStageCamera();
   const pinChoice = usePinChoice(incidents);

@@ -20,9 +20,13 @@ export function getIncidentNotice({ connectionStatus, ageMs }: NoticeInput): Not
       ? {
           tone: 'danger',
           title: 'Incidents not loaded',
-          message: 'No hazard alerts. Ask by radio.',
+          message: 'Hazards may be missing. Ask by radio.',
         }
-      : { tone: 'neutral', title: 'Loading incidents', message: 'No hazard alerts until then.' };
+      : {
+          tone: 'neutral',
+          title: 'Loading incidents',
+          message: 'Hazards may be missing until then.',
+        };
   }
 
   const isOld = connectionStatus === 'reconnecting' && ageMs > RECONNECTING_MAX_AGE_MS;

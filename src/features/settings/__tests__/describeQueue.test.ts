@@ -18,5 +18,9 @@ test.each([
   [{ photoCount: 1 }, '1 photo not sent yet'],
   [{ failedCount: 1, queuedCount: 2 }, '3 reports not sent yet'],
 ])('the sign-out warning for %j is %j', (counts, expectedWarning) => {
-  expect(getSignOutWarning({ ...EMPTY_QUEUE, ...counts })).toBe(expectedWarning);
+  expect(getSignOutWarning({ ...EMPTY_QUEUE, ...counts }, 0)).toBe(expectedWarning);
+});
+
+test('the sign-out warning counts an unfinished report', () => {
+  expect(getSignOutWarning(EMPTY_QUEUE, 1)).toBe('1 unfinished report not sent yet');
 });
