@@ -14,7 +14,12 @@ export function Chip({ label, tone = 'neutral', icon, dotColor }: Props): ReactE
     <View style={[styles.chip, { backgroundColor: background }]}>
       {dotColor && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="caption" isBold maxFontSizeMultiplier={1.5} style={{ color: foreground }}>
+      <Text
+        variant="caption"
+        isBold
+        maxFontSizeMultiplier={1.5}
+        style={[styles.label, { color: foreground }]}
+      >
         {label}
       </Text>
     </View>
@@ -31,5 +36,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
+  label: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../theme';
 import { Chip } from './Chip';
@@ -17,7 +17,7 @@ export function ConnectionChip({ status, isOnPanel }: Props): ReactElement {
   const { label, tone } = APPEARANCES[status];
 
   return (
-    <View role="status" aria-live="polite">
+    <View role="status" aria-live="polite" style={styles.status}>
       <Chip
         label={label}
         tone={isOnPanel ? 'panel' : tone}
@@ -26,3 +26,8 @@ export function ConnectionChip({ status, isOnPanel }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text the label wraps, which leaves the header's title its width.
+  status: { maxWidth: 150 },
+});
