@@ -66,7 +66,8 @@ describe('Stage picker', () => {
   test('Medical is warned when assignments cannot be fetched', async () => {
     await renderApp({
       role: 'MED',
-      beforeLaunch: ({ server }) => server.setRoute('GET /events/:id/incidents', failRequest),
+      beforeLaunch: ({ server }) =>
+        server.setRoute('GET /events/:id/(incidents|snapshot)', failRequest),
     });
 
     expect(await screen.findByText('Can’t check for new assignments')).toBeOnTheScreen();

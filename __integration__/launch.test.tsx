@@ -56,7 +56,7 @@ test('Restart after a render error returns to the opened stage', async () => {
 
 test('the app polls for incidents while the socket stays silent', async () => {
   const { device } = await renderApp({ onSocketCreate: undefined });
-  const countRequests = () => device.server.getRequests('GET /events/:id/incidents').length;
+  const countRequests = () => device.server.getRequests('GET /events/:id/snapshot').length;
   const initialCount = countRequests();
 
   await advanceTime(15_000);

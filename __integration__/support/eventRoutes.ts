@@ -33,6 +33,10 @@ export function setEventRoutes(server: ReturnType<typeof createFakeServer>, data
   server.setRoute('GET /events/:eventId/stages', () => data.stages);
   server.setRoute('GET /events/:eventId/incidents', () => data.incidents);
   server.setRoute('GET /events/:eventId/clearance', () => data.clearance);
+  server.setRoute('GET /events/:eventId/snapshot', () => {
+    const { events, stages, incidents, clearance } = data;
+    return { events, stages, incidents, clearance };
+  });
   server.setRoute('GET /stages/:stageId/route', ({ params }) => buildStageRoute(params));
   server.setRoute('GET /stages/:stageId/incidents', ({ params }) =>
     data.incidents.filter(({ stageId }) => stageId === params.stageId),

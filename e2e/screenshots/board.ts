@@ -3,7 +3,7 @@ import { buildGpx, buildRoute } from '../support/gpx';
 import { ALL_SIZES } from '../support/phone';
 import { Rally } from '../support/rally';
 
-const INCIDENTS_ROUTE = 'GET /events/:id/incidents';
+const INCIDENTS_ROUTE = 'GET /events/:id/(incidents|snapshot)';
 
 test('a rally day', async ({ demoRally, openPhone }) => {
   const phone = await openPhone({ rally: demoRally, role: 'HQ' });

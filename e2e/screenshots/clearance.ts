@@ -96,7 +96,7 @@ test('release of another stage while driving', async ({ rally, openPhone }) => {
 });
 
 test('loading and error', async ({ rally, openPhone }) => {
-  const route = 'GET /events/:id/clearance';
+  const route = 'GET /events/:id/(clearance|snapshot)';
   const holdClearance = { beforeLaunch: (phone) => phone.holdRequests(route) };
   await (await openClearance(openPhone, rally, 'CC', holdClearance)).capture('loading');
   const failClearance = { beforeLaunch: (phone) => phone.failRequests(route) };

@@ -60,7 +60,7 @@ test('data that has not loaded', async ({ rally, openPhone }) => {
   const options = { rally, role: 'CC', stage: rally.stage, km: 2 } as const;
   const loadingPhone = await openPhone({
     ...options,
-    beforeLaunch: (phone) => phone.holdRequests('GET /stages/:id/incidents'),
+    beforeLaunch: (phone) => phone.holdRequests('GET /:collection/:id/(incidents|snapshot)'),
   });
   await expect(loadingPhone.page.getByText('Loading incidents')).toBeVisible();
   await loadingPhone.capture('loading');

@@ -53,8 +53,7 @@ test('without stages', async ({ openPhone }) => {
 
 test('loading and error', async ({ openPhone, rally }) => {
   const phone = await openPhone({ account: await rally.getMember('MED') });
-  await phone.failRequests('GET /events/:id/incidents');
-  await phone.failRequests('GET /events/:id/stages');
+  await phone.failRequests('GET /events/:id/:resource');
   const releaseRequests = await phone.holdRequests('GET /events/:id/:resource');
   await phone.page.getByRole('button', { name: rally.event.name }).click();
   await phone.capture('loading');

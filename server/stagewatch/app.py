@@ -17,6 +17,7 @@ from stagewatch.events import routes as event_routes
 from stagewatch.help import routes as help_routes
 from stagewatch.incidents import routes as incident_routes
 from stagewatch.memberships import routes as membership_routes
+from stagewatch.snapshots import routes as snapshot_routes
 from stagewatch.stages import routes as stage_routes
 
 API_BLUEPRINTS = (
@@ -26,6 +27,7 @@ API_BLUEPRINTS = (
     stage_routes.blueprint,
     incident_routes.blueprint,
     clearance_routes.blueprint,
+    snapshot_routes.blueprint,
     health.blueprint,
 )
 

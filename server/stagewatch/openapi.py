@@ -78,7 +78,7 @@ def build_operation(operation: Operation, schemas: Mapping[SchemaKey, JsonObject
     result["security"] = [] if operation.is_public else [{"bearer": []}]
     result["parameters"] = [
         build_path_parameter(match) for match in PATH_PARAMETER_PATTERN.finditer(operation.rule)
-    ]
+    ] + build_query_parameters(operation)
     if request_schema := schemas.get((name, "validation")):
         media_type = "multipart/form-data" if operation.form_model else "application/json"
         content = {media_type: {"schema": request_schema}}
@@ -95,6 +95,21 @@ def build_operation(operation: Operation, schemas: Mapping[SchemaKey, JsonObject
 def build_path_parameter(match: re.Match[str]) -> JsonObject:
     schema = {"type": "string"} | ({"format": "uuid"} if match["converter"] == "uuid" else {})
     return {"name": to_camel(match["name"]), "in": "path", "required": True, "schema": schema}
+
+
+def build_query_parameters(operation: Operation) -> list[JsonObject]:
+    if operation.query_model is None:
+        return []
+    schema = operation.query_model.model_json_schema(schema_generator=SchemaGenerator)
+    return [
+        {
+            "name": name,
+            "in": "query",
+            "required": name in schema.get("required", ()),
+            "schema": field,
+        }
+        for name, field in schema["properties"].items()
+    ]
 
 
 def build_response(

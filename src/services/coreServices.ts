@@ -66,7 +66,14 @@ export function createCoreServices(device: DeviceServices, storage: KeyValueStor
   const queries = createQueries({ api, eventCache, routeDownloader, routeStorage });
   const openEvent = createOpenEvent({ queryClient, queries, selection });
   const eventData = { queryClient, queries, eventCache, openEvent };
-  const connection = createConnection({ ...eventData, device, appStatus, serverClock, session });
+  const connection = createConnection({
+    ...eventData,
+    api,
+    device,
+    appStatus,
+    serverClock,
+    session,
+  });
   const persistence = persistQueryCache(queryClient, storage);
 
   function handleRejection({ code }: ApiError): void {

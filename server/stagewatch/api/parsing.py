@@ -1,5 +1,6 @@
-"""Validation of the current request's body."""
+"""Validation of the current request's query string and body."""
 
+from collections.abc import Mapping
 from typing import TypeVar
 
 from flask import request
@@ -15,6 +16,10 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
+def parse_query(model: type[ModelT]) -> ModelT:
+    return validate_text_fields(model, request.args.to_dict())
+
+
 def parse_json_body(model: type[ModelT]) -> ModelT:
     try:
         return model.model_validate_json(request.get_data(), strict=True)
@@ -27,8 +32,12 @@ def parse_multipart_body(model: type[ModelT], max_file_bytes: int) -> ModelT:
     files = {name: file.read() for name, file in request.files.items()}
     if any(len(content) > max_file_bytes for content in files.values()):
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"The file exceeds {max_file_bytes} bytes")
+    return validate_text_fields(model, request.form.to_dict() | files)
+
+
+def validate_text_fields(model: type[ModelT], fields: Mapping[str, str | bytes]) -> ModelT:
     try:
-        return model.model_validate(request.form.to_dict() | files)
+        return model.model_validate(fields)
     except ValidationError as error:
         raise convert_validation_error(error) from None
 

@@ -9,7 +9,7 @@ from typing import Any, TypeVar, get_type_hints
 from flask import Blueprint, Response, request
 from pydantic import BaseModel, TypeAdapter
 
-from stagewatch.api.parsing import parse_json_body, parse_multipart_body
+from stagewatch.api.parsing import parse_json_body, parse_multipart_body, parse_query
 from stagewatch.auth.sessions import authenticate_caller
 from stagewatch.database import db
 from stagewatch.errors import CountedApiError
@@ -24,6 +24,7 @@ class Operation:
     method: str
     rule: str
     view: Callable[..., object]
+    query_model: type[BaseModel] | None
     body_model: type[BaseModel] | None
     form_model: type[BaseModel] | None
     max_file_bytes: int
@@ -51,10 +52,10 @@ class ApiBlueprint(Blueprint):
     ) -> Callable[[ViewT], ViewT]:
         """Register a view that runs in one transaction.
 
-        The view receives the path parameters, `caller` unless `is_public`, and a validated `body`
-        (JSON) or `form` (multipart) if it has a parameter of that name. It returns a value that is
-        serialised as the `response` type with the first of `statuses`, a `(value, status)` tuple,
-        or a Flask response. `media_type` documents a binary response.
+        The view receives the path parameters, `caller` unless `is_public`, and a validated
+        `query`, `body` (JSON) or `form` (multipart) if it has a parameter of that name. It returns
+        a value that is serialised as the `response` type with the first of `statuses`, a
+        `(value, status)` tuple, or a Flask response. `media_type` documents a binary response.
         """
 
         def register_view(view: ViewT) -> ViewT:
@@ -63,6 +64,7 @@ class ApiBlueprint(Blueprint):
                 method=method,
                 rule=rule,
                 view=view,
+                query_model=parameter_types.get("query"),
                 body_model=parameter_types.get("body"),
                 form_model=parameter_types.get("form"),
                 max_file_bytes=max_file_bytes,
@@ -82,6 +84,8 @@ class ApiBlueprint(Blueprint):
 def dispatch_operation(operation: Operation, **arguments: object) -> Response:
     if not operation.is_public:
         arguments["caller"] = authenticate_caller(request.headers.get("Authorization"))
+    if operation.query_model:
+        arguments["query"] = parse_query(operation.query_model)
     if operation.body_model:
         arguments["body"] = parse_json_body(operation.body_model)
     if operation.form_model:

@@ -18,15 +18,19 @@ SELECT_STAGE_INCIDENTS = SELECT_INCIDENTS.where(IncidentRow.stage_id == bindpara
 SELECT_VISIBLE_INCIDENTS_BY_ROLE = {
     role: SELECT_INCIDENTS.where(
         IncidentRow.event_id == bindparam("event_id"),
-        build_visibility_clause(role, bindparam("user_id")),
+        build_visibility_clause(role, bindparam("user_id"), bindparam("opened_stage_id")),
     )
     for role in Role
 }
 
 
-def list_visible_incidents(*, event_id: UUID, membership: Membership) -> Sequence[Row[Any]]:
+def list_visible_incidents(
+    *, event_id: UUID, membership: Membership, opened_stage_id: UUID | None = None
+) -> Sequence[Row[Any]]:
     statement = SELECT_VISIBLE_INCIDENTS_BY_ROLE[membership.role]
-    return fetch_rows(statement, event_id=event_id, user_id=membership.user_id)
+    return fetch_rows(
+        statement, event_id=event_id, user_id=membership.user_id, opened_stage_id=opened_stage_id
+    )
 
 
 def list_stage_incidents(*, stage_id: UUID) -> Sequence[Row[Any]]:

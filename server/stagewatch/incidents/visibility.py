@@ -1,7 +1,6 @@
 """Which incidents a member receives, stated for queries and for sockets.
 
-Any member may open any stage of their event and then sees all of its incidents. These rules give
-what a member sees beyond the opened stage.
+Any member may open any stage of their event and then sees all of its incidents.
 """
 
 from dataclasses import dataclass
@@ -38,11 +37,17 @@ def build_release_approved_clause(stage_id: SQLColumnExpression[UUID]) -> Column
     )
 
 
-def build_visibility_clause(role: Role, user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """Return the SQL equivalent of `is_incident_visible` for a viewer without an opened stage."""
+def build_visibility_clause(
+    role: Role, user_id: SQLColumnExpression[UUID], opened_stage_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Return the SQL equivalent of `is_incident_visible`."""
     if role in CONTROL_ROLES:
         return true()
-    clauses = [IncidentRow.reporter_id == user_id, IncidentRow.assigned_role == role]
+    clauses = [
+        IncidentRow.stage_id == opened_stage_id,
+        IncidentRow.reporter_id == user_id,
+        IncidentRow.assigned_role == role,
+    ]
     if role is Role.ZERO:
         clauses.append(build_release_approved_clause(IncidentRow.stage_id))
     return or_(*clauses)

@@ -49,6 +49,7 @@ ALLOWED_CALLERS = {
     "PUT /incidents/<incident_id>/photo": ROLES,
     "GET /incidents/<incident_id>/photo": ROLES,
     "GET /events/<event_id>/clearance": ROLES,
+    "GET /events/<event_id>/snapshot": ROLES,
     "POST /clearance": {"RACB"},
     "POST /clearance/<request_id>/decide": HQ,
     "POST /clearance/<request_id>/ack": {"0"},

@@ -30,6 +30,7 @@ def statements(app):
         "/events/{event.id}/stages",
         "/events/{event.id}/incidents",
         "/events/{event.id}/clearance",
+        "/events/{event.id}/snapshot",
         "/stages/{stage.id}/incidents",
         "/incidents/{incident[id]}",
     ],

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { setEventRoutes } from '../../../__integration__/support/eventRoutes';
 import {
   buildEvent,
   buildStage,
-  buildStageRoute,
   buildUser,
   EVENT_ID,
 } from '../../../__integration__/support/factories';
@@ -22,13 +22,16 @@ export function installTestHooks() {
 
 export function createServedDevice(event = buildEvent(), deviceOptions = {}) {
   const device = createFakeDevice(deviceOptions);
-  device.server.setRoute('GET /events', () => [event]);
-  device.server.setRoute('GET /events/:id/stages', () => [buildStage()]);
-  device.server.setRoute('GET /events/:id/incidents', () => []);
-  device.server.setRoute('GET /events/:id/clearance', () => ({ requests: [], overrides: [] }));
-  device.server.setRoute('GET /stages/:id/incidents', () => []);
-  device.server.setRoute('GET /stages/:id/route', () => buildStageRoute());
-  return device;
+  const clearance = { requests: [], overrides: [] };
+  const data = {
+    user: buildUser(),
+    events: [event],
+    stages: [buildStage()],
+    incidents: [],
+    clearance,
+  };
+  setEventRoutes(device.server, data);
+  return Object.assign(device, { serverData: data });
 }
 
 export async function startCore(device) {

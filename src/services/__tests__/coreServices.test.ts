@@ -93,7 +93,7 @@ describe('stored data', () => {
 it('closes the event and names it when polling finds the user revoked', async () => {
   const { core, device } = await connectAs('CC');
   device.server.setRoute('GET /events', () => []);
-  device.server.setRoute('GET /events/:id/stages', () => buildErrorResponse(403, 'not_member'));
+  device.server.setRoute('GET /events/:id/snapshot', () => buildErrorResponse(403, 'not_member'));
   device.getOpenSocket().emitClose(1006);
   await advanceTime();
   expect(core.selection.store.getState()).toMatchObject({

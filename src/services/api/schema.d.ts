@@ -538,6 +538,23 @@ export interface paths {
     patch?: never;
     trace?: never;
   };
+  '/events/{eventId}/snapshot': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Everything that a /live socket with the same `eventId` and `stageId` reports on. */
+    get: operations['getSnapshot'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
   '/health': {
     parameters: {
       query?: never;
@@ -1023,6 +1040,13 @@ export interface components {
       /** Format: email */
       email: string;
       code: string;
+    };
+    /** Snapshot */
+    Snapshot: {
+      events: components['schemas']['MemberEvent'][];
+      stages: components['schemas']['Stage'][];
+      incidents: components['schemas']['Incident'][];
+      clearance: components['schemas']['Clearance'];
     };
     /** Stage */
     Stage: {
@@ -2379,6 +2403,39 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['ClearanceOverride'];
+        };
+      };
+      /** @description Error */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  getSnapshot: {
+    parameters: {
+      query?: {
+        stageId?: string | null;
+      };
+      header?: never;
+      path: {
+        eventId: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Snapshot'];
         };
       };
       /** @description Error */

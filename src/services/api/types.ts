@@ -30,6 +30,7 @@ export type RouteOption = Schemas['RouteOption'];
 export type RoutePoint = Schemas['RoutePoint'];
 export type RouteUpload = Schemas['RouteUpload'];
 export type Severity = Incident['severity'];
+export type Snapshot = Schemas['Snapshot'];
 export type Stage = Schemas['Stage'];
 export type StageCopy = Schemas['StageCopy'];
 export type StageRoute = Schemas['StageRoute'];

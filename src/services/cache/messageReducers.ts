@@ -1,4 +1,4 @@
-import type { Clearance, Incident, LiveMessage, MemberEvent, Stage } from '../api/types';
+import type { Clearance, Incident, LiveMessage, MemberEvent, Snapshot, Stage } from '../api/types';
 
 /** A change to cached data, from the socket or from the response to one of the app's calls. */
 export type CacheMessage =
@@ -80,4 +80,16 @@ export function createClearanceReducer(eventId: string): MessageReducer<Clearanc
     }
     return clearance;
   };
+}
+
+export function createSnapshotReducer(
+  eventId: string,
+  stageId: string | null,
+): MessageReducer<Snapshot> {
+  return (snapshot, message) => ({
+    events: reduceEvents(snapshot.events, message),
+    stages: createStagesReducer(eventId)(snapshot.stages, message),
+    incidents: createIncidentsReducer(eventId, stageId)(snapshot.incidents, message),
+    clearance: createClearanceReducer(eventId)(snapshot.clearance, message),
+  });
 }

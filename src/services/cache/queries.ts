@@ -41,11 +41,7 @@ export function getStageScope(event: MemberEvent, stageId: string | null): strin
   return isControlRole(event.role) ? null : stageId;
 }
 
-/**
- * The live connection keeps the event's queries current, so mounting a screen does not refetch
- * them. They ignore TanStack's abort signal: with it, a screen that unmounts would cancel the
- * connection's refetch, which would then resolve with the old data.
- */
+/** The live connection keeps the event's queries current, so a mounting screen does not refetch. */
 export function createQueries(dependencies: QueryDependencies): Queries {
   const { api, eventCache, routeDownloader, routeStorage } = dependencies;
 

@@ -2,11 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createListeners, type Listeners } from '../../lib/listeners';
+import type { ApiClient } from '../api/client';
 import type { LiveMessage } from '../api/types';
 import type { AppStatus } from '../appStatus';
 import type { EventCache } from '../cache/eventCache';
 import type { OpenEvent } from '../cache/openEvent';
-import { getStageScope, type Queries } from '../cache/queries';
+import { getStageScope } from '../cache/queries';
 import type { DeviceServices } from '../device';
 import type { ServerClock } from '../serverClock';
 import type { Session } from '../session';
@@ -30,10 +31,10 @@ const MAX_MESSAGE_INTERVAL_MS = 12_000;
 
 type ConnectionDependencies = {
   device: Pick<DeviceServices, 'apiUrl' | 'createSocket'>;
+  api: ApiClient;
   appStatus: AppStatus;
   eventCache: EventCache;
   openEvent: OpenEvent;
-  queries: Queries;
   queryClient: QueryClient;
   serverClock: ServerClock;
   session: Session;
@@ -71,7 +72,7 @@ export function createConnection(dependencies: ConnectionDependencies): Connecti
     state = nextState;
     store.setState({ status: getConnectionStatus(state, appStatus.store.getState().hasSignal) });
     if (wasCurrent && state !== 'current' && scope) {
-      markScopeCurrent(dependencies, scope, lastMessageAtMs);
+      markScopeCurrent(dependencies.queryClient, scope, lastMessageAtMs);
     }
   }
 
@@ -95,7 +96,7 @@ export function createConnection(dependencies: ConnectionDependencies): Connecti
       createSocket: device.createSocket,
       url: getSocketUrl(device.apiUrl, nextScope),
       token,
-      refetch: () => refetchScope(dependencies, nextScope),
+      refetch: (signal) => refetchScope(dependencies, nextScope, signal),
       onMessage: handleMessage,
       onStateChange: setState,
       onRefusal(refusal) {

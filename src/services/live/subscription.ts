@@ -12,8 +12,8 @@ export const POLL_INTERVAL_MS = 15_000;
 export type SubscriptionState = 'current' | 'catchingUp' | 'failed';
 
 export type SubscriptionOptions = Omit<LiveSocketOptions, 'onDisconnect'> & {
-  /** Fetches everything that the socket reports on. Rejects if any part fails. */
-  refetch: () => Promise<void>;
+  /** Fetches everything that the socket reports on. A later refetch aborts `signal`. */
+  refetch: (signal: AbortSignal) => Promise<void>;
   onStateChange: (state: SubscriptionState) => void;
 };
 
@@ -29,8 +29,7 @@ export function startSubscription(options: SubscriptionOptions): Subscription {
   const { refetch, onStateChange, onMessage } = options;
   let state: SubscriptionState = 'catchingUp';
   let isSocketReady = false;
-  /** Identifies the latest refetch. The outcome of an earlier one is ignored. */
-  let refetchId = 0;
+  let refetchController = new AbortController();
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setState(nextState: SubscriptionState): void {
@@ -40,17 +39,19 @@ export function startSubscription(options: SubscriptionOptions): Subscription {
   }
 
   async function refresh(): Promise<void> {
-    const id = ++refetchId;
+    refetchController.abort();
+    refetchController = new AbortController();
+    const { signal } = refetchController;
     clearTimeout(pollTimer);
     pollTimer = setTimeout(refresh, POLL_INTERVAL_MS);
     if (state === 'current') setState('catchingUp');
     try {
-      await refetch();
-      if (id !== refetchId) return;
+      await refetch(signal);
+      if (signal.aborted) return;
       if (isSocketReady) clearTimeout(pollTimer);
       setState(isSocketReady ? 'current' : 'catchingUp');
     } catch {
-      if (id === refetchId) setState('failed');
+      if (!signal.aborted) setState('failed');
     }
   }
 
@@ -84,7 +85,7 @@ export function startSubscription(options: SubscriptionOptions): Subscription {
       void refresh();
     },
     close() {
-      refetchId += 1;
+      refetchController.abort();
       clearTimeout(pollTimer);
       socket.close();
     },

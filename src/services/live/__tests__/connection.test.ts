@@ -11,8 +11,7 @@ import { advanceTime, connectAs, openEventAs, installTestHooks } from '../../__t
 
 installTestHooks();
 
-const countIncidentFetches = (device) =>
-  device.server.getRequests('GET /events/:id/incidents').length;
+const countRefetches = (device) => device.server.getRequests('GET /events/:id/snapshot').length;
 
 /** Leaves the foreground and returns after `durationMs`, during which no timer runs. */
 function suspendApp(durationMs) {
@@ -35,7 +34,7 @@ describe('status', () => {
 
   it('is not connected when the refetch after ready fails', async () => {
     const { device, getStatus } = await openEventAs('HQ');
-    device.server.setRoute('GET /events/:id/incidents', () =>
+    device.server.setRoute('GET /events/:id/snapshot', () =>
       buildErrorResponse(500, 'internal_error'),
     );
     device.getOpenSocket().emitReady();
@@ -80,32 +79,32 @@ describe('status', () => {
 describe('fetching', () => {
   it('polls at once and then every 15 s after the socket goes silent', async () => {
     const { device } = await connectAs('HQ');
-    const countBefore = countIncidentFetches(device);
+    const countBefore = countRefetches(device);
     await advanceTime(25_000 + 30_000);
-    expect(countIncidentFetches(device) - countBefore).toBe(3);
+    expect(countRefetches(device) - countBefore).toBe(3);
   });
 
   it('applies a message without a request', async () => {
     const { core, device } = await connectAs('HQ');
-    const countBefore = countIncidentFetches(device);
+    const countBefore = countRefetches(device);
     device.getOpenSocket().emitMessage({ type: 'incident.created', data: buildIncident() });
     await advanceTime(20_000);
     expect(core.openEvent.store.getState().incidents).toEqual([buildIncident()]);
-    expect(countIncidentFetches(device)).toBe(countBefore);
+    expect(countRefetches(device)).toBe(countBefore);
   });
 
   it('refetches even when the cached data is dated in the future', async () => {
     const { device } = await connectAs('HQ');
-    const countBefore = countIncidentFetches(device);
+    const countBefore = countRefetches(device);
     jest.setSystemTime(new Date('2001-01-01'));
     device.getOpenSocket().emitClose(1006);
     await advanceTime();
-    expect(countIncidentFetches(device)).toBe(countBefore + 1);
+    expect(countRefetches(device)).toBe(countBefore + 1);
   });
 
   it('fetches the incidents that an approval makes visible to the 0 car', async () => {
     const { core, device } = await connectAs('0');
-    device.server.setRoute('GET /events/:id/incidents', () => [buildIncident()]);
+    device.serverData.incidents = [buildIncident()];
     const data = buildClearanceRequest({ state: 'approved' });
     device.getOpenSocket().emitMessage({ type: 'clearance.updated', data });
     await advanceTime();
@@ -168,7 +167,7 @@ describe('socket', () => {
 
   it('takes the new role after a role change', async () => {
     const { core, device } = await connectAs('HQ');
-    device.server.setRoute('GET /events', () => [buildEvent({ role: 'MED' })]);
+    device.serverData.events = [buildEvent({ role: 'MED' })];
     device.getOpenSocket().emitClose(4409);
     await advanceTime();
     expect(core.openEvent.store.getState().event.role).toBe('MED');

@@ -21,11 +21,8 @@ function createModelServer(device) {
   const listIncidents = (predicate) => [...incidents.values()].filter(predicate);
   const deferResponse = (body) =>
     new Promise((resolve) => pendingResponses.push(() => resolve(body)));
-  device.server.setRoute('GET /events/:id/incidents', () =>
-    deferResponse(listIncidents(isAssigned)),
-  );
-  device.server.setRoute('GET /stages/:id/incidents', () =>
-    deferResponse(listIncidents(isOnOpenedStage)),
+  device.server.setRoute('GET /events/:id/snapshot', () =>
+    deferResponse({ ...device.serverData, incidents: listIncidents(isVisible) }),
   );
 
   return {
