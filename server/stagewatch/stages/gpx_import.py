@@ -4,6 +4,8 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from itertools import chain, groupby, pairwise
 
+import numpy as np
+
 from stagewatch.stages.geometry import (
     DISTANCE_DECIMALS,
     LatLng,
@@ -78,15 +80,15 @@ def _measure_max_gap(track: Track, distances_m: Sequence[float]) -> float:
         measure_distance(previous[-1], following[0])
         for previous, following in pairwise(track.segments)
     ]
-    max_spacing_m = max(end_m - start_m for start_m, end_m in pairwise(distances_m))
+    max_spacing_m = float(np.diff(distances_m).max())
     if max_spacing_m > MAX_POINT_SPACING_M:
         gaps_m.append(max_spacing_m)
     return max(gaps_m, default=0)
 
 
-def _check_antimeridian(coordinates: Sequence[LatLng]) -> None:
+def _check_antimeridian(route_points: Sequence[RoutePoint]) -> None:
     """Drawing and interpolation treat longitude as continuous, so they would circle the globe."""
-    if any(abs(end[1] - start[1]) > 180 for start, end in pairwise(coordinates)):
+    if any(abs(end["lng"] - start["lng"]) > 180 for start, end in pairwise(route_points)):
         raise GpxError(GpxErrorCause.CROSSES_ANTIMERIDIAN, "The route crosses longitude 180")
 
 
@@ -102,12 +104,12 @@ def _build_route_point(coordinate: LatLng, distance_m: float) -> RoutePoint:
 def build_route(track: Track) -> ImportedRoute:
     # `groupby` drops the repeated points that a stationary recorder writes.
     coordinates = [coordinate for coordinate, _ in groupby(chain(*track.segments))]
-    _check_antimeridian(coordinates)
     distances_m = measure_cumulative_distances(coordinates)
     route_points = [
         _build_route_point(coordinates[index], distances_m[index])
         for index in select_point_indices(coordinates, distances_m)
     ]
+    _check_antimeridian(route_points)
     return ImportedRoute(
         name=" ".join(track.name.strip()[:MAX_ROUTE_NAME_LENGTH].split()) or None,
         length_m=get_route_length(route_points),

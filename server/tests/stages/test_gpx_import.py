@@ -71,6 +71,12 @@ REFUSED_FILES = {
         build_gpx(build_track([(-16.8, 179.99), (-16.8, -179.99)])),
         "crosses_antimeridian",
     ),
+    "180th meridian in a simplified route": (
+        build_gpx(
+            build_track([(-16.8, (359.98 + index * 1e-5) % 360 - 180) for index in range(3000)])
+        ),
+        "crosses_antimeridian",
+    ),
     "201 separate tracks": (build_gpx(build_track(ROAD) * 201), "too_many_routes"),
     "entity in UTF-16": (
         '<!DOCTYPE gpx [<!ENTITY a "aaaa">]><gpx>&a;</gpx>'.encode("utf-16"),
