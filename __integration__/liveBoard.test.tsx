@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import * as incidentRowState from '../src/features/incidents/incidentRowState';
+import { setEventRoutes } from './support/eventRoutes';
 import { buildIncident, buildStage, RECORD_TIME } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
 import { advanceTime, renderApp } from './support/renderApp';
 
-const INCIDENTS_ROUTE = 'GET /events/:eventId/incidents';
+const INCIDENTS_ROUTE = 'GET /events/:eventId/(incidents|snapshot)';
 
 function getRowTitles() {
   const rows = within(screen.getByTestId('board-list')).queryAllByLabelText(/reported by/);
@@ -100,12 +101,13 @@ test('a board that failed to load shows an error and no count', async () => {
 });
 
 test('Retry loads a board that failed', async () => {
-  const { device } = await renderApp({
+  const { device, data } = await renderApp({
     role: 'HQ',
+    incidents: buildIncidents(1),
     beforeLaunch: ({ server }) =>
       server.setRoute(INCIDENTS_ROUTE, () => buildErrorResponse(500, 'internal_error')),
   });
-  device.server.setRoute(INCIDENTS_ROUTE, () => buildIncidents(1));
+  setEventRoutes(device.server, data);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
   await advanceTime(100);

@@ -121,7 +121,7 @@ test('leaving the stage stops location updates', async () => {
 test('incidents that failed to load are not presented as none', async () => {
   await renderStageMap({
     beforeLaunch: ({ server }) =>
-      server.setRoute('GET /stages/:stageId/incidents', () =>
+      server.setRoute('GET /:collection/:id/(incidents|snapshot)', () =>
         buildErrorResponse(500, 'internal_error'),
       ),
   });

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useRetry } from '../../hooks/useRetry';
 import { getErrorText } from '../../lib/errorText';
 import { ErrorState } from './ErrorState';
 import { OfflineNotice } from './OfflineNotice';
@@ -27,7 +28,7 @@ export function QueryView<Data>({
   children,
 }: Props<Data>): ReactElement {
   const hasFailed = query.isError || query.isPaused;
-  const refetchData = (): void => void query.refetch();
+  const refetchData = useRetry(query);
 
   if (query.data !== undefined) {
     return (

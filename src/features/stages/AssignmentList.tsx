@@ -5,6 +5,8 @@ import { Banner, Section } from '../../components/ui';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useIncidents } from '../../hooks/incidents/useIncidents';
 import { useStages } from '../../hooks/stages/useStages';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRetry } from '../../hooks/useRetry';
 import { useServerNow } from '../../hooks/useServerNow';
 import { IncidentRow } from '../incidents/IncidentRow';
 import { selectAssignments } from './selectAssignments';
@@ -17,7 +19,9 @@ export function AssignmentList(): ReactElement | null {
   const { role } = useOpenEvent();
   const incidents = useIncidents();
   const assignments = selectAssignments(incidents.data ?? [], role);
-  if (assignments.length === 0 && !incidents.isError) return null;
+  const retryFetch = useRetry(incidents);
+  const hasFailed = useIsOffline() || incidents.isError;
+  if (assignments.length === 0 && !hasFailed) return null;
 
   return (
     <Section title="Assigned to you">
@@ -31,12 +35,12 @@ export function AssignmentList(): ReactElement | null {
           onPress={(incidentId) => navigation.navigate('IncidentDetail', { incidentId })}
         />
       ))}
-      {incidents.isError && (
+      {hasFailed && (
         <Banner
           tone="warning"
           title="Can’t check for new assignments"
           message="Listen to the radio. Tap to retry."
-          onPress={() => void incidents.refetch()}
+          onPress={retryFetch}
           trailing={null}
         />
       )}
