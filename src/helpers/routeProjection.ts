@@ -19,12 +19,12 @@ const TRAVEL_ERROR_MPS = 5;
 
 // Motion outweighs the offset from the road, because GPS error drifts to one side for many fixes.
 const TRAVEL_MISMATCH_WEIGHT = 6;
-const OPPOSITE_HEADING_COST = 9;
+const OPPOSITE_HEADING_COST = 6;
 const U_TURN_COST = 24;
 /** Paid per fix by every hypothesis but the readout, so that noise never swaps two equal laps. */
 const RUNNER_UP_COST = 0.3;
 /** Without history, prefer the stage direction, then the first lap. */
-const INITIAL_REVERSE_COST = 2;
+const INITIAL_REVERSE_COST = 6;
 const INITIAL_LATER_PASS_COST = 0.5;
 
 const DIRECTIONS = [1, -1] as const;
