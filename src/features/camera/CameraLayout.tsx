@@ -25,7 +25,13 @@ export function CameraLayout({ title, onClose, children, controls, error }: Prop
       <PanelHeader
         title={title}
         trailing={
-          <IconButton icon="close" label="Close camera" variant="onPanel" onPress={onClose} />
+          <IconButton
+            icon="close"
+            label="Close camera"
+            variant="onPanel"
+            size="gloved"
+            onPress={onClose}
+          />
         }
       />
       <View style={styles.frame}>{children}</View>

@@ -48,6 +48,7 @@ export function QuickReportForm({ draft, alertRadiusM, onClose }: Props): ReactE
               icon="close"
               label="Close report"
               variant="onPanel"
+              size="gloved"
               onPress={requestClose}
             />
           }
