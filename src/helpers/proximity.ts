@@ -7,10 +7,13 @@ import { findRoutePasses, OFF_ROUTE_OFFSET_M } from './routePasses';
 /** Passes this close to each other can be the same road. */
 const SAME_ROAD_MARGIN_M = 15;
 
+/** The stretch of the route around a hazard that lies within the alert radius. */
+type AlertZone = { startM: number; hazardM: number; endM: number };
+
 export type Hazard = Coordinate & {
   incident: Incident;
-  /** One distance per lap that passes the hazard. Empty when it is off route. */
-  routeDistancesM: number[];
+  /** One per lap that passes the hazard. Empty when it is off route. */
+  zones: AlertZone[];
 };
 
 export type HazardAhead = {
@@ -27,7 +30,11 @@ export function isActiveHazard(incident: Incident): boolean {
 }
 
 /** `routePoints` is empty while the route has not loaded. */
-export function locateHazards(incidents: Incident[], routePoints: RoutePoint[]): Hazard[] {
+export function locateHazards(
+  incidents: Incident[],
+  routePoints: RoutePoint[],
+  alertRadiusM: number,
+): Hazard[] {
   return incidents.filter(isActiveHazard).flatMap((incident) => {
     const { lat, lng, distanceFromStartM } = incident;
     if (lat === null || lng === null) return [];
@@ -39,13 +46,29 @@ export function locateHazards(incidents: Incident[], routePoints: RoutePoint[]):
     if (routeDistancesM.length > 0 && distanceFromStartM !== null) {
       routeDistancesM.push(distanceFromStartM);
     }
-    return { incident, lat, lng, routeDistancesM };
+    const isOutsideRadius = (point: RoutePoint): boolean =>
+      measureDistance(point, { lat, lng }) > alertRadiusM;
+    const zones = routeDistancesM.map((hazardM) =>
+      findAlertZone(routePoints, hazardM, isOutsideRadius),
+    );
+    return { incident, lat, lng, zones };
   });
+}
+
+function findAlertZone(
+  routePoints: RoutePoint[],
+  hazardM: number,
+  isOutsideRadius: (point: RoutePoint) => boolean,
+): AlertZone {
+  const start = routePoints.findLast(
+    (point) => point.distanceM < hazardM && isOutsideRadius(point),
+  );
+  const end = routePoints.find((point) => point.distanceM > hazardM && isOutsideRadius(point));
+  return { startM: start?.distanceM ?? -Infinity, hazardM, endM: end?.distanceM ?? Infinity };
 }
 
 type ProximityInput = {
   hazards: Hazard[];
-  routePoints: RoutePoint[];
   position: RoutePosition;
   movement: Movement;
   alertRadiusM: number;
@@ -63,7 +86,7 @@ export function findHazardsAhead(input: ProximityInput): HazardAhead[] {
   return hazards
     .filter((hazard) => isMoving || previousIds.has(hazard.incident.id))
     .filter((hazard) => measureDistance(position.fix, hazard) <= alertRadiusM)
-    .map((hazard) => measureApproach(hazard, lastStep, input))
+    .map((hazard) => measureApproach(hazard, position, lastStep))
     .filter(({ distanceM }) => distanceM > 0)
     .sort((first, second) => first.distanceM - second.distanceM);
 }
@@ -71,27 +94,24 @@ export function findHazardsAhead(input: ProximityInput): HazardAhead[] {
 /** The result's `distanceM` is negative when the hazard is behind. */
 function measureApproach(
   hazard: Hazard,
+  { fix, distanceFromStartM }: RoutePosition,
   { bearing, routeDirection }: MovementStep,
-  { position, routePoints, alertRadiusM }: ProximityInput,
 ): HazardAhead {
-  const { incident, routeDistancesM } = hazard;
-  const { fix, distanceFromStartM } = position;
-  if (routeDirection === null || distanceFromStartM === null || routeDistancesM.length === 0) {
+  const { incident, zones } = hazard;
+  if (routeDirection === null || distanceFromStartM === null || zones.length === 0) {
     const alignment = Math.cos(toRadians(measureBearing(fix, hazard) - bearing));
     const distanceM = measureDistance(fix, hazard) * Math.sign(alignment);
     return { incident, distanceM, isFinalApproach: true };
   }
 
-  const measureRoadDistance = (routeDistanceM: number): number =>
-    (routeDistanceM - distanceFromStartM) * routeDirection;
   // Only the nearest pass counts: a hazard just passed is not ahead because of the next lap.
-  const distanceM = routeDistancesM
-    .map(measureRoadDistance)
-    .reduce((first, second) => (Math.abs(second) < Math.abs(first) ? second : first));
-  const leavesRadius = routePoints.some((point) => {
-    const pointDistanceM = measureRoadDistance(point.distanceM);
-    const isOnTheWay = pointDistanceM > 0 && pointDistanceM < distanceM;
-    return isOnTheWay && measureDistance(point, hazard) > alertRadiusM;
-  });
-  return { incident, distanceM, isFinalApproach: !leavesRadius };
+  return zones
+    .map(({ startM, hazardM, endM }) => ({
+      incident,
+      distanceM: (hazardM - distanceFromStartM) * routeDirection,
+      isFinalApproach: startM <= distanceFromStartM && distanceFromStartM <= endM,
+    }))
+    .reduce((first, second) =>
+      Math.abs(second.distanceM) < Math.abs(first.distanceM) ? second : first,
+    );
 }

@@ -15,6 +15,8 @@ import {
   simulateDrive,
 } from './simulatedDrive';
 
+const ALERT_RADIUS_M = 300;
+
 const straightRoute = createRoute([
   [0, 0],
   [3000, 0],
@@ -27,7 +29,7 @@ function buildHazard(route, distanceFromStartM, overrides = {}) {
 
 /** Returns the hazards ahead after each fix. */
 function followFixes(route, incidents, fixes) {
-  const hazards = locateHazards(incidents, route);
+  const hazards = locateHazards(incidents, route, ALERT_RADIUS_M);
   let projection = null;
   let movement = null;
   let previousHazardsAhead = [];
@@ -35,8 +37,14 @@ function followFixes(route, incidents, fixes) {
     projection = route.length > 0 ? projectFix(route, fix, projection) : null;
     const position = { fix, distanceFromStartM: null, isOffRoute: false, ...projection };
     movement = updateMovement(movement, position);
-    const input = { hazards, position, movement, alertRadiusM: 300, previousHazardsAhead };
-    return (previousHazardsAhead = findHazardsAhead({ ...input, routePoints: route }));
+    const input = {
+      hazards,
+      position,
+      movement,
+      alertRadiusM: ALERT_RADIUS_M,
+      previousHazardsAhead,
+    };
+    return (previousHazardsAhead = findHazardsAhead(input));
   });
 }
 

@@ -30,28 +30,23 @@ export function createHazardMonitor(
   let hazards: Hazard[] = [];
 
   function updateHazards(): void {
-    const { knownIncidents, openedStage, openedStageRoute } = openEvent.store.getState();
+    const { event, knownIncidents, openedStage, openedStageRoute } = openEvent.store.getState();
     const stageIncidents = (knownIncidents ?? []).filter(
       ({ stageId }) => stageId === openedStage?.id,
     );
-    hazards = locateHazards(stageIncidents, openedStageRoute ?? []);
+    hazards = event
+      ? locateHazards(stageIncidents, openedStageRoute ?? [], event.alertRadiusM)
+      : [];
     checkProximity();
   }
 
   function checkProximity(): void {
     const { position, movement } = locationTracker.store.getState();
-    const { event, openedStageRoute } = openEvent.store.getState();
+    const alertRadiusM = openEvent.store.getState().event?.alertRadiusM;
     const previousHazardsAhead = store.getState().hazardsAhead;
     const hazardsAhead =
-      position && movement && event
-        ? findHazardsAhead({
-            hazards,
-            routePoints: openedStageRoute ?? [],
-            position,
-            movement,
-            alertRadiusM: event.alertRadiusM,
-            previousHazardsAhead,
-          })
+      position && movement && alertRadiusM
+        ? findHazardsAhead({ hazards, position, movement, alertRadiusM, previousHazardsAhead })
         : [];
 
     if (hazardsAhead.length > 0 || previousHazardsAhead.length > 0) {
