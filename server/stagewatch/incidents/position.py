@@ -23,7 +23,7 @@ class Position(NamedTuple):
     is_off_route: bool = False
 
 
-def determine_position(report: IncidentCreate) -> Position:
+def determine_position(report: IncidentCreate, route_version: int) -> Position:
     """A typed distance replaces the fix, which gives the reporter's position, not the scene's."""
     distance_m = (
         None if report.distance_from_start_m is None else round(report.distance_from_start_m)
@@ -37,12 +37,14 @@ def determine_position(report: IncidentCreate) -> Position:
         return Position(lat, lng, distance_from_start_m=distance_m, is_distance_typed=True)
     if not has_fix:
         return Position()
+    # A queued report can carry a distance that was measured on a route that HQ has since replaced.
+    is_current_route = report.route_version in (None, route_version)
     return Position(
         lat=report.lat,
         lng=report.lng,
         accuracy_m=report.accuracy_m,
         heading=report.heading,
-        distance_from_start_m=distance_m,
+        distance_from_start_m=distance_m if is_current_route else None,
         is_low_accuracy=report.is_low_accuracy or (report.accuracy_m or 0) > MAX_GOOD_ACCURACY_M,
-        is_off_route=report.is_off_route,
+        is_off_route=report.is_off_route and is_current_route,
     )

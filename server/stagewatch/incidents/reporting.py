@@ -46,7 +46,12 @@ RECENT_REPORT_COUNT = (
 )
 # FOR KEY SHARE waits for the stage lock, but not for other reports.
 SELECT_REPORT_CONTEXT = (
-    select(StageRow.event_id, MembershipRow.role, RECENT_REPORT_COUNT.label("recent_report_count"))
+    select(
+        StageRow.event_id,
+        StageRow.route_version,
+        MembershipRow.role,
+        RECENT_REPORT_COUNT.label("recent_report_count"),
+    )
     .join(MembershipRow, MembershipRow.event_id == StageRow.event_id)
     .where(
         StageRow.id == bindparam("stage_id"),
@@ -152,7 +157,7 @@ def build_incident(
     is_critical = report.severity == CRITICAL_SEVERITY
     is_default_hazard = is_critical or report.type in HAZARD_TYPES
     return Incident(
-        **determine_position(report)._asdict(),
+        **determine_position(report, context.route_version)._asdict(),
         id=uuid4(),
         event_id=context.event_id,
         stage_id=report.stage_id,

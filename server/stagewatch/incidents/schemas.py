@@ -42,6 +42,9 @@ class IncidentCreate(Schema):
     accuracy_m: Annotated[Annotated[float, Field(gt=0)] | None, InvalidAsNone] = None
     heading: Annotated[Annotated[float, Field(ge=0, le=360)] | None, InvalidAsNone] = None
     distance_from_start_m: Annotated[float, Field(ge=0, le=MAX_DISTANCE_M)] | None = None
+    route_version: int | None = Field(
+        None, description="The stage's `routeVersion` when the distance was measured."
+    )
     is_distance_typed: bool = False
     is_low_accuracy: bool = False
     is_off_route: bool = False

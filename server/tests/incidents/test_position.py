@@ -33,6 +33,23 @@ def test_measured_distance_is_rounded_and_keeps_the_fix(crew, stage):
     assert (incident["lat"], incident["distanceFromStartM"]) == (FIX["lat"], 223)
 
 
+@pytest.mark.parametrize(("route_version", "expected_distance_m"), [(1, 223), (2, None)])
+def test_measured_distance_is_kept_only_for_the_stages_route_version(
+    crew, stage, route_version, expected_distance_m
+):
+    incident = post_report(crew, stage, **FIX, distanceFromStartM=223, routeVersion=route_version)
+
+    assert (incident["lat"], incident["distanceFromStartM"]) == (FIX["lat"], expected_distance_m)
+
+
+def test_typed_distance_is_kept_for_another_route_version(crew, stage):
+    incident = post_report(
+        crew, stage, distanceFromStartM=3400, isDistanceTyped=True, routeVersion=2
+    )
+
+    assert incident["distanceFromStartM"] == 3400
+
+
 @pytest.mark.parametrize(("accuracy_m", "is_low_accuracy"), [(50, False), (51, True)])
 def test_accuracy_worse_than_50_m_is_flagged(crew, stage, accuracy_m, is_low_accuracy):
     incident = post_report(crew, stage, **FIX | {"accuracyM": accuracy_m})

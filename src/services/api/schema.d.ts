@@ -819,6 +819,8 @@ export interface components {
       accuracyM?: number | null;
       heading?: number | null;
       distanceFromStartM?: number | null;
+      /** @description The stage's `routeVersion` when the distance was measured. */
+      routeVersion?: number | null;
       isDistanceTyped?: boolean;
       isLowAccuracy?: boolean;
       isOffRoute?: boolean;

@@ -64,6 +64,7 @@ export function buildPayload(draft: ReportDraft): ReportPayload {
     ...position,
     clientId: draft.id,
     stageId: draft.stageId,
+    routeVersion: draft.routeVersion,
     createdAt: draft.createdAt,
     isDistanceTyped: typedDistanceM !== null,
     severity: fields.severity,

@@ -106,6 +106,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
         id: createId(),
         stageId: stage.id,
         stageLengthM: stage.lengthM,
+        routeVersion: stage.routeVersion,
         createdAt: new Date(nowMs).toISOString(),
         position: capturePosition(trackedPosition, nowMs),
         isAwaitingFix: isTracked && !isCurrentPosition(trackedPosition, nowMs),

@@ -25,6 +25,7 @@ export type ReportDraft = RecordKey &
   ReportContext & {
     stageId: string;
     stageLengthM: number;
+    routeVersion: number;
     createdAt: string;
     /** A report of a scene elsewhere, which therefore takes no position from this phone. */
     isRadioCall: boolean;
@@ -39,7 +40,9 @@ export type ReportDraft = RecordKey &
 export type DraftsState = { drafts: ReportDraft[]; lastSentId: string | null };
 
 export type NewDraft = ReportContext &
-  Pick<ReportDraft, 'userId' | 'isRadioCall'> & { stage: Pick<Stage, 'id' | 'lengthM'> };
+  Pick<ReportDraft, 'userId' | 'isRadioCall'> & {
+    stage: Pick<Stage, 'id' | 'lengthM' | 'routeVersion'>;
+  };
 
 export type ReportDrafts = {
   store: StoreApi<DraftsState>;

@@ -21,6 +21,7 @@ test('files the position and the time of the tap, whatever fix follows', async (
   expect(await sendDraft(app, draftId)).toMatchObject({
     createdAt,
     distanceFromStartM: 5100,
+    routeVersion: 1,
     heading: 42,
     accuracyM: 5,
     isLowAccuracy: false,
