@@ -1,23 +1,27 @@
 import json
 import os
 
+import hypothesis
 import psycopg
 import pytest
 
 from dev.database import DEFAULT_DATABASE_URL, create_temporary_database
+from dev.mailer import MemoryMailer
 from stagewatch.app import create_app
 from stagewatch.config import Settings
 from stagewatch.database import Base, db
 from stagewatch.live.notifications import CHANNEL, NOTIFICATION_ADAPTER, Broadcast
 from tests.factories import Factory
+from tests.threaded_server import serve_in_thread
 
-
-class RecordingMailer:
-    def __init__(self):
-        self.codes_by_email = {}
-
-    def send_sign_in_code(self, email, code):
-        self.codes_by_email[email] = code
+# The same examples on every run, and no check that depends on the machine's speed.
+hypothesis.settings.register_profile(
+    "deterministic",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("deterministic")
 
 
 @pytest.fixture(scope="session")
@@ -33,7 +37,7 @@ def settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def mailer():
-    return RecordingMailer()
+    return MemoryMailer()
 
 
 @pytest.fixture(scope="session")
@@ -42,6 +46,12 @@ def app(settings, mailer):
     yield app
     with app.app_context():
         db.engine.dispose()
+
+
+@pytest.fixture(scope="module")
+def server_address(app, settings):
+    with serve_in_thread(app, settings) as address:
+        yield address
 
 
 @pytest.fixture(scope="session")

@@ -8,7 +8,7 @@ import asyncio
 import sys
 from concurrent.futures import ThreadPoolExecutor
 from tempfile import SpooledTemporaryFile
-from typing import IO
+from typing import IO, Any
 from wsgiref.types import WSGIEnvironment
 
 from flask import Flask
@@ -19,6 +19,7 @@ from werkzeug.wrappers import Response as WsgiResponse
 
 from stagewatch.errors import ApiError, ErrorCode
 
+READ_METHODS = ("GET", "HEAD")
 READ_THREAD_COUNT = 2
 UPLOAD_THREAD_COUNT = 2
 # These threads mostly wait for SMTP, without a database connection.
@@ -45,9 +46,12 @@ class WsgiAdapter:
             with SpooledTemporaryFile(MAX_IN_MEMORY_BODY_BYTES) as body:
                 byte_count = await self._receive_body(request, body)
                 environ = build_environ(request, body, byte_count)
-                response = await asyncio.get_running_loop().run_in_executor(
+                call = asyncio.get_running_loop().run_in_executor(
                     self._select_executor(request), self._call_flask, environ
                 )
+                if request.method in READ_METHODS:
+                    await wait_or_cancel_on_disconnect(call, receive)
+                response = await call
         except ClientDisconnect:
             return
         except ApiError as error:
@@ -69,7 +73,7 @@ class WsgiAdapter:
             raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
 
     def _select_executor(self, request: Request) -> ThreadPoolExecutor:
-        if request.method in ("GET", "HEAD"):
+        if request.method in READ_METHODS:
             return self._read_executor
         if request.headers.get("Content-Type", "").lower().startswith("multipart/"):
             return self._upload_executor
@@ -80,6 +84,21 @@ class WsgiAdapter:
     def _call_flask(self, environ: WSGIEnvironment) -> Response:
         result = WsgiResponse.from_app(self._flask_app, environ, buffered=True)
         return Response(result.get_data(), result.status_code, dict(result.headers))
+
+
+async def wait_or_cancel_on_disconnect(call: asyncio.Future[Response], receive: Receive) -> None:
+    """Wait for `call`. If the client disconnects first, cancel it and raise `ClientDisconnect`.
+
+    Phones keep polling while the server is stalled. Serving the reads that have timed out would
+    delay the current ones past their timeout too.
+    """
+    # After the body, the only message that an ASGI server sends is `http.disconnect`.
+    disconnect = asyncio.ensure_future(receive())
+    futures: list[asyncio.Future[Any]] = [call, disconnect]
+    await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
+    disconnect.cancel()
+    if call.cancel():
+        raise ClientDisconnect
 
 
 def build_environ(request: Request, body: IO[bytes], byte_count: int) -> WSGIEnvironment:

@@ -3,13 +3,7 @@ from contextlib import ExitStack
 import pytest
 from websockets.sync.client import connect
 
-from tests.threaded_server import receive_message, serve_in_thread
-
-
-@pytest.fixture(scope="module")
-def server_address(app, settings):
-    with serve_in_thread(app, settings) as address:
-        yield address
+from tests.sockets import receive_message
 
 
 @pytest.fixture
