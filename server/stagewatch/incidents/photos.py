@@ -68,8 +68,18 @@ def write_photo(photo_key: str, content: bytes) -> None:
             temporary_path.replace(path)
         finally:
             temporary_path.unlink(missing_ok=True)
+        flush_directory(path.parent)
     except OSError as error:
         raise convert_storage_error(error) from error
+
+
+def flush_directory(directory: Path) -> None:
+    """A rename survives a power failure only after its directory is flushed."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def read_photo(photo_key: str) -> bytes:

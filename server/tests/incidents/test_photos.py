@@ -1,3 +1,4 @@
+import os
 from io import BytesIO
 
 import pytest
@@ -47,6 +48,15 @@ def test_repeated_upload_is_stored_and_published_once(crew, incident, read_messa
 
     assert (response.status_code, response.json) == (200, first_response.json)
     assert read_messages() == [{"type": "incident.updated", "data": response.json}]
+
+
+def test_file_and_directory_entry_are_flushed_to_disk(crew, incident, settings, monkeypatch):
+    flushed_inodes = []
+    monkeypatch.setattr(os, "fsync", lambda fd: flushed_inodes.append(os.fstat(fd).st_ino))
+
+    path = settings.photo_directory / upload_photo(crew, incident, encode_image()).json["photoKey"]
+
+    assert flushed_inodes == [path.stat().st_ino, path.parent.stat().st_ino]
 
 
 def test_second_photo_does_not_replace_the_first(crew, incident):
