@@ -3,6 +3,7 @@
 from flask import Flask
 
 from stagewatch import health
+from stagewatch.api.error_handlers import register_error_handlers
 from stagewatch.api.parsing import MAX_JSON_BYTES
 from stagewatch.api.responses import register_response_hooks
 from stagewatch.api.routing import Operation
@@ -12,7 +13,6 @@ from stagewatch.clearance import routes as clearance_routes
 from stagewatch.config import Settings
 from stagewatch.database import ENGINE_OPTIONS, db, get_engine_url
 from stagewatch.dependencies import Dependencies, set_dependencies
-from stagewatch.errors import register_error_handlers
 from stagewatch.events import routes as event_routes
 from stagewatch.help import routes as help_routes
 from stagewatch.incidents import routes as incident_routes

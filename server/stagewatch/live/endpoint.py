@@ -94,8 +94,8 @@ async def relay_messages(connection: Connection, websocket: WebSocket) -> CloseC
             group.create_task(send_queued_messages(connection, websocket)),
             group.create_task(wait_for_disconnect(websocket)),
         ]
-        endings: list[asyncio.Future[Any]] = [*tasks, connection.close_code]
-        await asyncio.wait(endings, return_when=asyncio.FIRST_COMPLETED)
+        futures: list[asyncio.Future[Any]] = [*tasks, connection.close_code]
+        await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
         for task in tasks:
             task.cancel()
     has_client_left = any(task.done() and not task.cancelled() for task in tasks)
