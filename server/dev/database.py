@@ -30,7 +30,9 @@ def create_database(database_url: str) -> None:
     name = make_url(database_url).database or ""
     with connect_to_maintenance_database(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            # A cluster that was initialised without a locale defaults to SQL_ASCII.
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            connection.execute(statement.format(sql.Identifier(name)))
 
 
 @contextmanager

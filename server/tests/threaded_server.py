@@ -1,17 +1,14 @@
 """The ASGI application under uvicorn, on a thread of the test process."""
 
-import json
 import socket
 import threading
 from contextlib import contextmanager
 
-import pytest
 import uvicorn
-from websockets.exceptions import ConnectionClosed
 
 from stagewatch.asgi import create_asgi_app
 from stagewatch.server import build_uvicorn_options
-from tests.waiting import TIMEOUT_S, wait_until
+from tests.waiting import wait_until
 
 
 @contextmanager
@@ -29,16 +26,3 @@ def serve_in_thread(flask_app, settings):
         finally:
             server.should_exit = True
             thread.join()
-
-
-def receive_message(websocket):
-    """Return the next message that is not a heartbeat."""
-    while (message := json.loads(websocket.recv(TIMEOUT_S)))["type"] == "heartbeat":
-        pass
-    return message
-
-
-def receive_close_code(websocket):
-    with pytest.raises(ConnectionClosed) as closure:
-        receive_message(websocket)
-    return closure.value.rcvd.code

@@ -4,14 +4,12 @@ import pytest
 
 from stagewatch.app import list_operations
 from stagewatch.database import Base
-from tests.api.valid_requests import RequestBuilder
+from tests.api.valid_requests import RequestBuilder, get_endpoint_name
 from tests.assertions import assert_error
 from tests.factories import build_report
 
 JSON_ENDPOINTS = [
-    f"{operation.method} {operation.rule.replace('uuid:', '')}"
-    for operation in list_operations()
-    if operation.body_model
+    get_endpoint_name(operation) for operation in list_operations() if operation.body_model
 ]
 # JSON text that no field accepts: NUL, a lone surrogate, non-finite and huge numbers, containers.
 INVALID_VALUES = [r'"a\u0000"', r'"\ud83d"', "NaN", "-Infinity", "1e400", "9" * 400, "[]", "{}"]

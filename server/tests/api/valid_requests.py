@@ -14,6 +14,10 @@ GPX = (
 )
 
 
+def get_endpoint_name(operation):
+    return f"{operation.method} {operation.rule.replace('uuid:', '')}"
+
+
 class RequestBuilder:
     def __init__(self, factory, event, mailer, reporter):
         self.factory = factory

@@ -159,10 +159,21 @@ def test_failed_mail_does_not_count_against_the_email(request_code, mailer, monk
         assert_error(request_code(), 503, "mail_unavailable")
 
 
-def test_request_deletes_long_expired_codes(request_code, database):
+@pytest.mark.parametrize(
+    ("table", "expected_count"), [("sign_in_codes", 1), ("sessions", 0), ("rate_limit_counters", 2)]
+)
+def test_request_deletes_expired_rows(factory, request_code, database, table, expected_count):
+    factory.create_user()
     request_code("abandoned@example.com")
 
-    with time_machine.travel(timedelta(days=2)):
+    with time_machine.travel(timedelta(days=32)):
         request_code()
 
-    assert database.execute("SELECT email FROM sign_in_codes").fetchall() == [(EMAIL,)]
+    assert database.execute(f"SELECT FROM {table}").rowcount == expected_count
+
+
+def test_request_keeps_valid_sessions(request_code, crew):
+    with time_machine.travel(timedelta(days=29)):
+        request_code()
+
+        assert crew.client.get("/me").status_code == 200

@@ -153,5 +153,5 @@ class ClearanceMachine(RuleBasedStateMachine):
 def test_server_follows_the_clearance_rules(factory):
     run_state_machine_as_test(
         lambda: ClearanceMachine(factory),
-        settings=settings(max_examples=30, stateful_step_count=12, deadline=None, derandomize=True),
+        settings=settings(max_examples=30, stateful_step_count=12),
     )

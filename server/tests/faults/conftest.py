@@ -1,5 +1,7 @@
+import re
 import shutil
 from contextlib import ExitStack
+from importlib.metadata import packages_distributions
 from pathlib import Path
 
 import pytest
@@ -7,6 +9,18 @@ import pytest
 import stagewatch
 from tests.faults.server_process import ServerProcess, build_environment
 from tests.faults.smtp_server import create_certificate, serve_smtp
+
+PACKAGE_DIRECTORY = Path(stagewatch.__file__).parent
+
+
+def hide_development_packages(directory):
+    """Shadow every installed module outside requirements.txt with one that fails to import."""
+    requirements = (PACKAGE_DIRECTORY.parent / "requirements.txt").read_text()
+    production_names = set(re.findall(r"^([\w-]+)==", requirements, re.MULTILINE))
+    for module, distributions in packages_distributions().items():
+        names = {name.lower().replace("_", "-") for name in distributions}
+        if module.isidentifier() and names.isdisjoint(production_names):
+            (directory / f"{module}.py").write_text(f"raise ModuleNotFoundError({module!r})")
 
 
 @pytest.fixture(scope="package")
@@ -22,9 +36,10 @@ def smtp_server(certificate_path):
 
 @pytest.fixture(scope="package")
 def spawn_server(settings, smtp_server, certificate_path, tmp_path_factory):
-    """A function that starts the production entry from a copy of the package, without dev/."""
+    """A function that starts the production entry without dev/ or any development package."""
     directory = tmp_path_factory.mktemp("deployment")
-    shutil.copytree(Path(stagewatch.__file__).parent, directory / "stagewatch")
+    shutil.copytree(PACKAGE_DIRECTORY, directory / "stagewatch")
+    hide_development_packages(directory)
     defaults = build_environment(settings, smtp_server.port)
     defaults["SSL_CERT_FILE"] = str(certificate_path)
 

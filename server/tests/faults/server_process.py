@@ -10,7 +10,7 @@ import httpx
 from websockets.sync.client import connect
 
 from benchmarks.support.server import find_free_port
-from tests.threaded_server import receive_message
+from tests.sockets import receive_message
 from tests.waiting import TIMEOUT_S, wait_until
 
 # The listener's own application name has this prefix too.

@@ -11,7 +11,7 @@ from websockets.exceptions import ConnectionClosed
 from stagewatch.live.notifications import CHANNEL, Broadcast
 from tests.factories import build_report, post_report
 from tests.images import encode_image
-from tests.threaded_server import receive_message
+from tests.sockets import receive_message
 from tests.waiting import TIMEOUT_S
 
 # 10 MB in total, more than the kernel's socket buffers and the server's send queue hold.

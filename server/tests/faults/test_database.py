@@ -8,8 +8,8 @@ from dev.database import connect_to_maintenance_database
 from stagewatch.live.messages import CloseCode
 from tests.factories import build_report
 from tests.faults.server_process import APPLICATION_NAME
+from tests.sockets import receive_close_code, receive_message
 from tests.stage_lock import hold_stage_lock, wait_for_lock_waiters
-from tests.threaded_server import receive_close_code, receive_message
 
 
 def drop_server_connections(database):

@@ -10,7 +10,7 @@ from tests.images import encode_image
 def make_directory_unwritable(settings, tmp_path):
     @contextmanager
     def make_directory_unwritable():
-        # A file in the directory's place stops root as well, which permission bits do not.
+        # Permission bits do not restrict root, so a regular file replaces the directory.
         directory = settings.photo_directory
         moved_directory = directory.rename(tmp_path / "photos")
         directory.touch()

@@ -1,4 +1,4 @@
-"""What the production server logs, and which client address it believes."""
+"""What the production server logs, and which client address its rate limits count."""
 
 import re
 

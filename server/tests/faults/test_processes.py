@@ -8,8 +8,8 @@ import httpx
 from tests.concurrency import run_concurrently
 from tests.factories import build_report
 from tests.images import encode_image
+from tests.sockets import receive_close_code, receive_message
 from tests.stage_lock import hold_stage_lock, wait_for_lock_waiters
-from tests.threaded_server import receive_close_code, receive_message
 from tests.waiting import TIMEOUT_S, wait_until
 
 SERVICE_RESTART_CLOSE_CODE = 1012

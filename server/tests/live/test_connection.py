@@ -2,7 +2,7 @@ import pytest
 
 from stagewatch.live import publisher
 from tests.factories import post_report
-from tests.threaded_server import receive_close_code, receive_message
+from tests.sockets import receive_close_code, receive_message
 from tests.waiting import wait_until
 
 

@@ -5,7 +5,8 @@ import pytest
 import time_machine
 
 from stagewatch import asgi
-from tests.threaded_server import receive_close_code, serve_in_thread
+from tests.sockets import receive_close_code
+from tests.threaded_server import serve_in_thread
 from tests.waiting import TIMEOUT_S
 
 

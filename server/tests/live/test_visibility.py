@@ -5,7 +5,7 @@ import pytest
 from stagewatch.clearance.models import ClearanceState
 from stagewatch.memberships.roles import Role
 from tests.factories import post_report
-from tests.threaded_server import receive_message
+from tests.sockets import receive_message
 
 
 @pytest.fixture
