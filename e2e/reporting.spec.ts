@@ -78,6 +78,16 @@ test('a double tap on Send files one report and opens no other', async ({ rally,
   expect(await rally.fetchIncidents()).toHaveLength(1);
 });
 
+test('a double tap on Use photo does not send the report', async ({ crew }) => {
+  await getButton(crew.page, 'Report').click();
+  await getButton(crew.page, 'Photo').click();
+  await getButton(crew.page, 'Take photo').click();
+  await getButton(crew.page, 'Use photo').dblclick({ delay: 80 });
+
+  await getButton(crew.page, 'Photo attached').click();
+  await expect(getButton(crew.page, 'Retake')).toBeVisible();
+});
+
 test('a draft survives a restart with the km of its tap', async ({ rally, crew }) => {
   await getButton(crew.page, 'Report').click();
   await crew.page.getByRole('textbox', { name: 'Note' }).fill('Tree across the road');
