@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { formatTimeAgo } from '../../helpers/format';
 import { useDeviceNow } from '../../hooks/useDeviceNow';
-import { colors, radius, spacing, touchTarget } from '../../theme';
+import { colors, PINNED_TEXT_MAX_FONT_SCALE, radius, spacing, touchTarget } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,12 +22,22 @@ export function OfflineNotice({ updatedAtMs, onRetry, style }: Props): ReactElem
   return (
     <View style={[styles.notice, style]}>
       <Icon name="cloud-offline" color={colors.warning} />
-      <Text variant="label" tone="warning" style={styles.message}>
+      <Text
+        variant="label"
+        tone="warning"
+        maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {`Offline. Last updated ${formatTimeAgo(nowMs - updatedAtMs)}.`}
       </Text>
       {onRetry && (
         <Touchable onPress={() => onRetry()} style={styles.retry}>
-          <Text variant="label" tone="warning" isBold>
+          <Text
+            variant="label"
+            tone="warning"
+            isBold
+            maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+          >
             Retry
           </Text>
         </Touchable>

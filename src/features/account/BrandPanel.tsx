@@ -5,7 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenStatusBar, Text } from '../../components/ui';
 import { useIsKeyboardVisible } from '../../hooks/device/useIsKeyboardVisible';
-import { colors, CONTENT_MAX_WIDTH_DP, radius, spacing } from '../../theme';
+import {
+  colors,
+  CONTENT_MAX_WIDTH_DP,
+  PINNED_TEXT_MAX_FONT_SCALE,
+  radius,
+  spacing,
+} from '../../theme';
 import { StageIllustration } from './StageIllustration';
 
 const APP_ICON = require('../../../assets/icon.png');
@@ -30,10 +36,20 @@ export function BrandPanel(): ReactElement {
         )}
         <Image source={APP_ICON} aria-hidden alt="" style={styles.icon} />
         <View>
-          <Text role="heading" variant="title" tone="inverse" style={styles.name}>
+          <Text
+            role="heading"
+            variant="title"
+            tone="inverse"
+            allowFontScaling={false}
+            style={styles.name}
+          >
             Stagewatch
           </Text>
-          {!isCompact && <Text tone="panelSecondary">One tap from the stage to race control.</Text>}
+          {!isCompact && (
+            <Text tone="panelSecondary" maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}>
+              One tap from the stage to race control.
+            </Text>
+          )}
         </View>
       </View>
     </View>

@@ -37,7 +37,13 @@ export function InviteCard({ invite, nowMs, onRevoke, children }: Props): ReactE
     <Card style={styles.card}>
       <View>
         <View style={styles.header}>
-          <Text variant="title" aria-label={[...code].join(' ')} selectable style={styles.code}>
+          <Text
+            variant="title"
+            aria-label={[...code].join(' ')}
+            selectable
+            maxFontSizeMultiplier={1.15}
+            style={styles.code}
+          >
             {code}
           </Text>
           <RoleBadge role={role} />

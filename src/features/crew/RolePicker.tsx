@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '../../components/ui';
 import { ROLE_LABELS, ROLES } from '../../helpers/labels';
@@ -22,9 +22,14 @@ const ROLE_DUTIES: Record<Role, string> = {
   REC: RESPONSE_DUTIES,
 };
 
+/** Two columns at normal text size, and one when large text needs the width. */
+const MIN_OPTION_WIDTH_DP = 130;
+
 type Props = { value: Role; onChange: (role: Role) => void };
 
 export function RolePicker({ value, onChange }: Props): ReactElement {
+  const minWidth = MIN_OPTION_WIDTH_DP * useWindowDimensions().fontScale;
+
   return (
     <>
       <View role="radiogroup" aria-label="Role" style={styles.grid}>
@@ -35,7 +40,7 @@ export function RolePicker({ value, onChange }: Props): ReactElement {
             aria-label={ROLE_LABELS[role]}
             aria-checked={role === value}
             onPress={() => onChange(role)}
-            style={[styles.option, role === value && styles.selectedOption]}
+            style={[styles.option, { minWidth }, role === value && styles.selectedOption]}
           >
             <Text variant="label" isBold isCentered tone={role === value ? 'inverse' : 'primary'}>
               {ROLE_LABELS[role]}

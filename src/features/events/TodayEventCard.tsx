@@ -6,7 +6,7 @@ import { formatDateRange } from '../../helpers/dates';
 import { formatCount, joinDetails } from '../../helpers/format';
 import { ROLE_LABELS } from '../../helpers/labels';
 import type { MemberEvent } from '../../services/api/types';
-import { colors, spacing } from '../../theme';
+import { colors, PINNED_TEXT_MAX_FONT_SCALE, spacing } from '../../theme';
 
 type Props = { event: MemberEvent; onPress: () => void };
 
@@ -15,7 +15,12 @@ export function TodayEventCard({ event, onPress }: Props): ReactElement {
     <Card variant="panel" onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         <Chip label="Today" tone="panel" dotColor={colors.onPanel.success} />
-        <Text variant="label" tone="panelSecondary" style={styles.roleLabel}>
+        <Text
+          variant="label"
+          tone="panelSecondary"
+          maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+          style={styles.roleLabel}
+        >
           {ROLE_LABELS[event.role]}
         </Text>
         <RoleBadge role={event.role} isOnPanel />

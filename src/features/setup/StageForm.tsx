@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, ErrorText, Screen, useUnsavedChangesGuard } from '../../components/ui';
 import type { StageTarget } from '../../hooks/stages/useSaveStage';
@@ -20,6 +20,8 @@ const NUMBER_RULES = buildIntegerRules(
   `${NUMBER_LIMITS.minimum} to ${NUMBER_LIMITS.maximum}`,
 );
 
+const NUMBER_LABEL_WIDTH_DP = 56;
+
 type Props = { header: ReactNode; target: StageTarget; stages: Stage[] };
 
 export function StageForm({ header, target, stages }: Props): ReactElement {
@@ -27,6 +29,7 @@ export function StageForm({ header, target, stages }: Props): ReactElement {
   const { control, formState, routeImport } = form;
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(form.hasUnsavedChanges);
   const closeScreen = useCloseScreen();
+  const { fontScale } = useWindowDimensions();
 
   function closeForm(): void {
     disableGuard();
@@ -42,6 +45,7 @@ export function StageForm({ header, target, stages }: Props): ReactElement {
           <ErrorText message={formState.errors.root?.message} />
           <Button
             label="Save stage"
+            variant={form.isRouteMissing ? 'secondary' : 'primary'}
             isPending={formState.isSubmitting}
             isDisabled={routeImport.pendingFileName !== null}
             onPress={() => form.submitForm(closeForm)}
@@ -58,7 +62,7 @@ export function StageForm({ header, target, stages }: Props): ReactElement {
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus
-          style={styles.numberField}
+          style={[styles.numberField, { minWidth: NUMBER_LABEL_WIDTH_DP * fontScale }]}
         />
         <FormTextField
           control={control}
@@ -83,6 +87,6 @@ export function StageForm({ header, target, stages }: Props): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   fields: { flexDirection: 'row', gap: spacing.md },
-  numberField: { flex: 1, minWidth: 88 },
-  nameField: { flex: 3 },
+  numberField: { width: 88 },
+  nameField: { flex: 1 },
 });

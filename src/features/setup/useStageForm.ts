@@ -10,6 +10,7 @@ import { type RouteImport, useRouteImport } from './useRouteImport';
 
 type StageFormState = Pick<UseFormReturn<StageFormValues>, 'control' | 'formState'> & {
   routeImport: RouteImport;
+  isRouteMissing: boolean;
   hasUnsavedChanges: boolean;
   /** Calls `onSaved` once the stage is stored. A failure is reported through `formState`. */
   submitForm: (onSaved: () => void) => Promise<void>;
@@ -28,6 +29,7 @@ export function useStageForm(target: StageTarget, stages: Stage[]): StageFormSta
     form.setValue('name', suggestedName, { shouldValidate: true });
   });
   const { importedRoute } = routeImport;
+  const isRouteMissing = target.kind === 'add' && !importedRoute;
 
   async function saveValues({ number, name }: StageFormValues, onSaved: () => void): Promise<void> {
     const route = importedRoute && {
@@ -46,7 +48,7 @@ export function useStageForm(target: StageTarget, stages: Stage[]): StageFormSta
   }
 
   async function submitForm(onSaved: () => void): Promise<void> {
-    if (target.kind === 'add' && !importedRoute) {
+    if (isRouteMissing) {
       return form.setError('root', { message: 'Choose a GPX file with the stage’s route first.' });
     }
     await form.handleSubmit((values) => saveValues(values, onSaved))();
@@ -56,6 +58,7 @@ export function useStageForm(target: StageTarget, stages: Stage[]): StageFormSta
     control: form.control,
     formState: form.formState,
     routeImport,
+    isRouteMissing,
     hasUnsavedChanges: form.formState.isDirty || importedRoute !== null,
     submitForm,
   };

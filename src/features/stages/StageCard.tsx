@@ -13,6 +13,8 @@ import { RouteThumbnail } from '../map/RouteThumbnail';
 // On a narrow screen, with large text or beside a long name, the name takes the thumbnail's space.
 const THUMBNAIL_MIN_WIDTH_DP = 350;
 const THUMBNAIL_MAX_NAME_LENGTH = 22;
+/** With less room than this for the name at normal text size, the chip moves below it. */
+const MIN_NAME_WIDTH_DP = 64;
 
 const CLEARED_TONES = { confirmed: 'success', unconfirmed: 'warning', blocked: 'danger' } as const;
 
@@ -40,7 +42,7 @@ export const StageCard = memo(function StageCard({
     >
       <View style={styles.row}>
         <StageNumberTile number={stage.number} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH_DP * fontScale }]}>
           <Text isBold numberOfLines={3}>
             {stage.name}
           </Text>
@@ -64,7 +66,7 @@ export const StageCard = memo(function StageCard({
 
 const styles = StyleSheet.create({
   card: { padding: 14, gap: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, marginLeft: spacing.xs },
-  status: { minWidth: 90, alignItems: 'flex-end' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  texts: { flexGrow: 1, marginLeft: spacing.xs },
+  status: { minWidth: 90, marginLeft: 'auto', alignItems: 'flex-end' },
 });
