@@ -42,6 +42,6 @@ export function TodayEventCard({ event, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxl },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  roleLabel: { flex: 1, textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  roleLabel: { flexGrow: 1, textAlign: 'right' },
 });
