@@ -11,7 +11,7 @@ from sqlalchemy import Row, bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from stagewatch.auth.sessions import Caller
-from stagewatch.database import db
+from stagewatch.database import db, fetch_rows
 from stagewatch.errors import ApiError, ErrorCode
 from stagewatch.incidents.blocking import update_blocking_count
 from stagewatch.incidents.models import (
@@ -121,20 +121,21 @@ def lock_report_context(caller: Caller, report: IncidentCreate, now: datetime) -
         "user_id": caller.user_id,
         "window_start": now - REPORT_WINDOW,
     }
-    connection = db.session.connection()
-    if report.severity != CRITICAL_SEVERITY and (
-        context := connection.execute(SELECT_REPORT_CONTEXT, parameters).one_or_none()
-    ):
-        return context
+    if report.severity != CRITICAL_SEVERITY:
+        if rows := fetch_rows(SELECT_REPORT_CONTEXT, **parameters):
+            return rows[0]
+        # A statement that waited for a deletion keeps its shared lock. Two reports that both
+        # upgraded theirs would deadlock. Nothing has been written yet.
+        db.session.rollback()
 
     load_authorized_row(caller, StageRow, report.stage_id)
     stage = lock_stage(report.stage_id)
     if stage.deleted_at is not None:
         restore_stage(stage)
-    context = connection.execute(SELECT_REPORT_CONTEXT, parameters).one_or_none()
-    if context is None:
+    rows = fetch_rows(SELECT_REPORT_CONTEXT, **parameters)
+    if not rows:
         raise ApiError(ErrorCode.NOT_MEMBER, "The caller's membership was revoked")
-    return context
+    return rows[0]
 
 
 def restore_stage(stage: StageRow) -> None:

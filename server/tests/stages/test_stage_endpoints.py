@@ -132,3 +132,13 @@ def test_deletion_sees_a_report_that_commits_while_it_waits(settings, database, 
         wait_for_lock_waiters(database, 2)
 
     assert deletion.result().json["code"] == "stage_in_use"
+
+
+def test_reports_that_wait_for_a_deletion_all_restore_the_stage(settings, database, hq, stage):
+    with ThreadPoolExecutor() as executor, hold_stage_lock(settings, stage):
+        executor.submit(hq.client.delete, f"/stages/{stage.id}")
+        wait_for_lock_waiters(database, 1)
+        reports = [executor.submit(post_report, hq, stage) for _ in range(2)]
+        wait_for_lock_waiters(database, 3)
+
+    assert [report.result()["stageId"] for report in reports] == [str(stage.id)] * 2
