@@ -6,7 +6,7 @@ import { advanceTime, renderApp } from './support/renderApp';
 
 async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ startScreen: 'stageMap', ...options });
-  await act(async () => app.device.location.emitFix(buildFix(5100)));
+  await act(async () => app.device.location.emitPositionFix(buildFix(5100)));
   await pressButton('Report');
   return app;
 }

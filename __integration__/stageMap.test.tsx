@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import * as stageActions from '../src/features/stageMap/StageActions';
+import * as stageMapActions from '../src/features/stageMap/StageMapActions';
 import * as stagePanel from '../src/features/stageMap/StagePanel';
 import { buildFix, buildIncident, buildStage } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
@@ -15,7 +15,7 @@ async function renderStageMap(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ startScreen: 'stageMap', ...options });
   async function driveThrough(...distancesM: number[]) {
     for (const distanceM of distancesM) {
-      act(() => app.device.location.emitFix(buildFix(distanceM)));
+      act(() => app.device.location.emitPositionFix(buildFix(distanceM)));
       await advanceTime(1000);
     }
   }
@@ -87,7 +87,10 @@ test('an assignment shows on a stage that is first opened without signal', async
 });
 
 test('a position update re-renders neither the panel nor the actions', async () => {
-  const spies = [jest.spyOn(stagePanel, 'StagePanel'), jest.spyOn(stageActions, 'StageActions')];
+  const spies = [
+    jest.spyOn(stagePanel, 'StagePanel'),
+    jest.spyOn(stageMapActions, 'StageMapActions'),
+  ];
   const { driveThrough } = await renderStageMap({ incidents: [buildHazard('debris', 5000)] });
   await driveThrough(4400, 4500);
   const countRenders = () => spies.map((spy) => spy.mock.calls.length);

@@ -5,7 +5,7 @@ import { createPermissionService } from './permissions';
 import type { PhoneStateStore } from './phoneState';
 
 export type SimulatedLocation = LocationService & {
-  emitFix: (fix: PositionFix) => void;
+  emitPositionFix: (fix: PositionFix) => void;
   /** Emits the position in the phone state, if there is one, with the current time. */
   emitCurrentFix: () => void;
   emitCompassHeading: (heading: number) => void;
@@ -21,7 +21,7 @@ export function createSimulatedLocation(store: PhoneStateStore): SimulatedLocati
   const isPermitted = () =>
     ['granted', 'approximate'].includes(store.getState().permissions.location);
 
-  function emitFix(fix: PositionFix) {
+  function emitPositionFix(fix: PositionFix) {
     lastFix = fix;
     if (isPermitted()) fixListeners.emit(fix);
   }
@@ -30,7 +30,7 @@ export function createSimulatedLocation(store: PhoneStateStore): SimulatedLocati
     const { position } = store.getState();
     if (!position) return;
     const { compassHeading, ...reading } = position;
-    emitFix({ ...reading, timestampMs: Date.now() });
+    emitPositionFix({ ...reading, timestampMs: Date.now() });
     if (compassHeading !== undefined) compassListeners.emit(compassHeading);
   }
 
@@ -53,7 +53,7 @@ export function createSimulatedLocation(store: PhoneStateStore): SimulatedLocati
       };
     },
     watchCompassHeading: async (listener) => compassListeners.subscribe(listener),
-    emitFix,
+    emitPositionFix,
     emitCurrentFix,
     emitCompassHeading: compassListeners.emit,
     isWatching: () => watcherCount > 0,

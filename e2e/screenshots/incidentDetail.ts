@@ -23,10 +23,10 @@ test('headquarters', async ({ rally, openPhone }) => {
   await phone.capture('hq', ALL_SIZES);
 
   await pressButton(phone, 'Resolve');
-  const release = await phone.holdRequests('POST /incidents/:id/resolve');
+  const releaseRequests = await phone.holdRequests('POST /incidents/:id/resolve');
   await pressButton(phone, 'Resolve incident');
   await phone.capture('resolve-pending');
-  release();
+  releaseRequests();
   await phone.capture('resolved');
 
   await phone.setSignal(false);
@@ -72,16 +72,16 @@ test('the reporter adds a photo', async ({ rally, openPhone }) => {
   await pressButton(phone, /^Crash · car 27, Critical/);
   await phone.capture('reporter');
 
-  const release = await phone.holdRequests('PUT /incidents/:id/photo');
+  const releaseRequests = await phone.holdRequests('PUT /incidents/:id/photo');
   await pressButton(phone, 'Add a photo');
   await pressButton(phone, 'Take photo');
   await pressButton(phone, 'Use photo');
   await phone.capture('photo-queued');
-  const restore = await phone.failRequests('GET /incidents/:id/photo');
-  release();
+  const restoreRequests = await phone.failRequests('GET /incidents/:id/photo');
+  releaseRequests();
   await expect(phone.page.getByText('Can’t load the photo')).toBeVisible();
   await phone.capture('photo-error');
-  restore();
+  restoreRequests();
   await pressButton(phone, 'Retry the photo');
   await phone.capture('photo');
   await pressButton(phone, 'View the photo full screen');
@@ -93,9 +93,9 @@ test('an incident that is not cached', async ({ rally, openPhone }) => {
   const phone = await openPhone({ rally, role: 'CC' });
   await expect(phone.page.getByText('Forest 1')).toBeVisible();
   await phone.failRequests('GET /incidents/:id');
-  const release = await phone.holdRequests('GET /incidents/:id');
+  const releaseRequests = await phone.holdRequests('GET /incidents/:id');
   await phone.openNotification({ kind: 'incident', title: 'Crash', body: '', incidentId });
   await phone.capture('loading');
-  release();
+  releaseRequests();
   await phone.capture('error');
 });

@@ -4,7 +4,7 @@ import { PageHeader, QueryView, RoleBadge, Screen } from '../components/ui';
 import { ClearanceCards } from '../features/clearance/ClearanceCards';
 import { QueuedReportsCard } from '../features/settings/QueuedReportsRow';
 import { AssignmentList } from '../features/stages/AssignmentList';
-import { StageActions } from '../features/stages/StageActions';
+import { StagePickerActions } from '../features/stages/StagePickerActions';
 import { StageList } from '../features/stages/StageList';
 import { formatDateRange } from '../helpers/dates';
 import { joinDetails } from '../helpers/format';
@@ -40,7 +40,7 @@ export function StagePickerScreen(): ReactElement {
             {hasClearanceStep(role) && (
               <>
                 <ClearanceCards />
-                <StageActions stages={stages} />
+                <StagePickerActions stages={stages} />
               </>
             )}
             <StageList stages={stages} />

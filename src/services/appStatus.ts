@@ -14,16 +14,16 @@ export type AppStatus = {
   dispose: () => void;
 };
 
-const isOnScreen = (status: AppStateStatus): boolean => status !== 'background';
+const isForegroundStatus = (status: AppStateStatus): boolean => status !== 'background';
 
 export function createAppStatus(network: NetworkMonitor): AppStatus {
   const store = createStore<AppStatusState>(() => ({
     hasSignal: true,
-    isForeground: isOnScreen(AppState.currentState),
+    isForeground: isForegroundStatus(AppState.currentState),
   }));
   const unsubscribeNetwork = network.subscribe((hasSignal) => store.setState({ hasSignal }));
   const appStateSubscription = AppState.addEventListener('change', (status) =>
-    store.setState({ isForeground: isOnScreen(status) }),
+    store.setState({ isForeground: isForegroundStatus(status) }),
   );
 
   return {

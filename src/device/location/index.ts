@@ -22,7 +22,7 @@ function toLocationPermissionState(
 }
 
 export function createLocationService(): LocationService {
-  const backgroundTask = createBackgroundTask(emitLocation);
+  const backgroundTask = createBackgroundTask(handleLocation);
   const fixClock = createFixClock();
   const fixes = createListeners<PositionFix>();
 
@@ -31,7 +31,7 @@ export function createLocationService(): LocationService {
     return timestampMs === null ? null : toPositionFix(coords, timestampMs);
   }
 
-  function emitLocation(location: Location.LocationObject): void {
+  function handleLocation(location: Location.LocationObject): void {
     if (!fixClock.recordArrival(location.timestamp)) return;
     const fix = convertLocation(location);
     if (fix) fixes.emit(fix);
@@ -60,7 +60,7 @@ export function createLocationService(): LocationService {
       try {
         // Android delivers the task's fixes through its job scheduler, which can delay them. The
         // direct subscription keeps the readout current while the app is on screen.
-        subscription = await Location.watchPositionAsync(WATCH_OPTIONS, emitLocation);
+        subscription = await Location.watchPositionAsync(WATCH_OPTIONS, handleLocation);
         const releaseTask = await backgroundTask.acquire();
         return () => {
           unsubscribe();

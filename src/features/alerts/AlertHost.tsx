@@ -46,7 +46,7 @@ export function AlertHost({ children }: Props): ReactElement {
     <AlertBar
       alert={barAlert}
       otherCount={otherAlerts.length}
-      onOpen={release?.onMinimise}
+      onOpen={release?.onMinimize}
       onDismiss={() => dismissAlerts([barAlert])}
     />
   );

@@ -39,7 +39,7 @@ export function ReleaseBanner({
   stage,
   request,
   openedStage,
-  onMinimise,
+  onMinimize,
   isBelowAlertBar,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -49,12 +49,12 @@ export function ReleaseBanner({
   const status = useConnectionStatus();
   const banner = getReleaseBannerState({ stage, request, status, timezone });
   const startReport = useStartReport();
-  useBackButton(onMinimise);
+  useBackButton(onMinimize);
   useEffect(() => Keyboard.dismiss(), []);
 
   function reportIncident(reportStage: Stage): void {
     // The banner would otherwise return after Send and cover the report's delivery state.
-    onMinimise();
+    onMinimize();
     startReport(reportStage);
   }
 
@@ -77,8 +77,8 @@ export function ReleaseBanner({
           icon="chevron-down"
           label="Minimise"
           variant="inverse"
-          onPress={onMinimise}
-          style={styles.minimise}
+          onPress={onMinimize}
+          style={styles.minimize}
         />
       </View>
       <ScrollView contentContainerStyle={[styles.column, styles.content]}>
@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   hazard: { flex: 1, marginVertical: spacing.sm },
-  minimise: { width: touchTarget.gloved, height: touchTarget.gloved },
+  minimize: { width: touchTarget.gloved, height: touchTarget.gloved },
   column: {
     width: '100%',
     maxWidth: CONTENT_MAX_WIDTH_DP,

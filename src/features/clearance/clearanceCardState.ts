@@ -41,14 +41,14 @@ export function getClearanceCardState(input: ClearanceCardInput): ClearanceCardS
     return { stageId, variant: 'plain', title, subtitle: 'Check by radio' };
   }
 
-  const isOwnTurn = role === NEXT_STEPS[phase].role;
+  const isNextActor = role === NEXT_STEPS[phase].role;
   const waitMs = nowMs - Date.parse(latestRequest.approvedAt ?? latestRequest.requestedAt);
   return {
     stageId,
-    variant: isOwnTurn ? 'accent' : 'plain',
+    variant: isNextActor ? 'accent' : 'plain',
     title: `${code} release ${phase}`,
     subtitle: joinDetails(
-      `Waiting for ${isOwnTurn ? 'you' : NEXT_STEPS[phase].name}`,
+      `Waiting for ${isNextActor ? 'you' : NEXT_STEPS[phase].name}`,
       formatAge(waitMs),
     ),
   };

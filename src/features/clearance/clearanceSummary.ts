@@ -32,37 +32,37 @@ function formatWait(subject: string, since: string | null | undefined, nowMs: nu
   return joinDetails(`Waiting for ${subject}`, since && formatAge(nowMs - Date.parse(since)));
 }
 
-function summariseIdle(input: ClearanceSummaryInput): ClearanceSummary {
+function summarizeIdle(input: ClearanceSummaryInput): ClearanceSummary {
   const { role, isBlocked, latestRequest } = input;
-  const isOwnTurn = role === 'RACB';
+  const isNextActor = role === 'RACB';
   const rejection = latestRequest?.rejectionReason;
-  const instruction = isOwnTurn
+  const instruction = isNextActor
     ? 'When every post is ready, ask HQ to release the stage.'
     : 'RACB asks first. HQ then approves, and the 0 car acknowledges.';
   return {
     tone: 'panel',
-    overline: isBlocked ? 'Blocked' : `Waiting for ${isOwnTurn ? 'you' : 'RACB'}`,
+    overline: isBlocked ? 'Blocked' : `Waiting for ${isNextActor ? 'you' : 'RACB'}`,
     title: rejection ? REJECTION_LABELS[rejection] : 'Not released',
     message: isBlocked
       ? 'A release can’t be requested while a Critical incident is unresolved.'
       : ((rejection && formatQuote(latestRequest.decisionNote)) ?? instruction),
-    action: isOwnTurn ? 'request' : null,
+    action: isNextActor ? 'request' : null,
   };
 }
 
-function summariseRequested(input: ClearanceSummaryInput): ClearanceSummary {
+function summarizeRequested(input: ClearanceSummaryInput): ClearanceSummary {
   const { role, latestRequest, nowMs } = input;
-  const isOwnTurn = role === 'HQ';
+  const isNextActor = role === 'HQ';
   return {
     tone: 'panel',
-    overline: formatWait(isOwnTurn ? 'you' : 'HQ', latestRequest?.requestedAt, nowMs),
+    overline: formatWait(isNextActor ? 'you' : 'HQ', latestRequest?.requestedAt, nowMs),
     title: role === 'RACB' ? 'Release requested' : 'RACB requests release',
     message: formatQuote(latestRequest?.note ?? null) ?? 'The stage is not released yet.',
-    action: isOwnTurn ? 'decide' : null,
+    action: isNextActor ? 'decide' : null,
   };
 }
 
-function summariseApproved(input: ClearanceSummaryInput): ClearanceSummary {
+function summarizeApproved(input: ClearanceSummaryInput): ClearanceSummary {
   const { role, isBlocked, isConfirmed, latestRequest, nowMs } = input;
   const actionByRole: Partial<Record<Role, ClearanceAction>> = { HQ: 'withdraw', 0: 'acknowledge' };
   const action = actionByRole[role] ?? null;
@@ -80,7 +80,7 @@ function summariseApproved(input: ClearanceSummaryInput): ClearanceSummary {
   };
 }
 
-function summariseCleared(input: ClearanceSummaryInput): ClearanceSummary {
+function summarizeCleared(input: ClearanceSummaryInput): ClearanceSummary {
   const { role, isBlocked, isConfirmed } = input;
   const action = role === 'HQ' ? 'closeStage' : null;
   if (isBlocked) {
@@ -97,14 +97,14 @@ function summariseCleared(input: ClearanceSummaryInput): ClearanceSummary {
   };
 }
 
-const SUMMARISERS = {
-  idle: summariseIdle,
-  requested: summariseRequested,
-  approved: summariseApproved,
-  cleared: summariseCleared,
+const SUMMARIZERS = {
+  idle: summarizeIdle,
+  requested: summarizeRequested,
+  approved: summarizeApproved,
+  cleared: summarizeCleared,
 };
 
 /** Tells `role` its next action, or whom it is waiting for. */
 export function getClearanceSummary(input: ClearanceSummaryInput): ClearanceSummary {
-  return SUMMARISERS[input.phase](input);
+  return SUMMARIZERS[input.phase](input);
 }

@@ -85,8 +85,8 @@ export function getClearanceTimeline(
 ): ClearanceTimeline {
   const requests = getStageRequests(stage, clearance.requests);
   // Three green steps would read as a release, so one that no longer holds moves to the history.
-  const isReleaseOver = requests.at(-1)?.state === 'released' && stage.status !== 'cleared';
-  const currentRequest = isReleaseOver ? undefined : requests.pop();
+  const hasReleaseEnded = requests.at(-1)?.state === 'released' && stage.status !== 'cleared';
+  const currentRequest = hasReleaseEnded ? undefined : requests.pop();
 
   /** An override belongs to the first request that ended after it. */
   const findOverrides = (request: ClearanceRequest | undefined): ClearanceOverride[] =>

@@ -8,7 +8,7 @@ export type PendingRelease = {
   stage: Stage;
   request: ClearanceRequest;
   openedStage: Stage | null;
-  onMinimise: () => void;
+  onMinimize: () => void;
 };
 
 /**
@@ -18,7 +18,7 @@ export type PendingRelease = {
 export function usePendingRelease(): PendingRelease | null {
   const { store } = useServices().openEvent;
   const state = useStore(store, (current) => (current.event?.role === '0' ? current : null));
-  const [minimisedKeys, setMinimisedKeys] = useState<string[]>([]);
+  const [minimizedKeys, setMinimizedKeys] = useState<string[]>([]);
   if (!state?.clearance) return null;
 
   const approvedRequests = state.clearance.requests
@@ -31,9 +31,9 @@ export function usePendingRelease(): PendingRelease | null {
     if (!stage || stage.status === 'cleared') continue;
     // A block and its end both change the stage's version, which brings the banner back.
     const key = `${request.id} ${stage.version}`;
-    if (minimisedKeys.includes(key)) continue;
-    const onMinimise = (): void => setMinimisedKeys([...minimisedKeys, key]);
-    return { stage, request, openedStage: state.openedStage, onMinimise };
+    if (minimizedKeys.includes(key)) continue;
+    const onMinimize = (): void => setMinimizedKeys([...minimizedKeys, key]);
+    return { stage, request, openedStage: state.openedStage, onMinimize };
   }
   return null;
 }

@@ -22,11 +22,11 @@ export function CrewList({ crew, nowMs }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const [areInvitesExpanded, setAreInvitesExpanded] = useState(false);
   const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
-  const [revokedCode, setRevokedCode] = useState<string | null>(null);
+  const [codeToRevoke, setCodeToRevoke] = useState<string | null>(null);
   const members = useMemo(() => sortMembers(crew.members), [crew.members]);
   const sections = selectSections({ ...crew, members }, nowMs, query);
   const selectedMember = members.find(({ userId }) => userId === selectedUserId);
-  const isAlone = members.length === 1 && sections.invites.length === 0;
+  const isOnlyMember = members.length === 1 && sections.invites.length === 0;
 
   function renderItem({ item }: { item: CrewItem }): ReactElement {
     switch (item.kind) {
@@ -41,7 +41,7 @@ export function CrewList({ crew, nowMs }: Props): ReactElement {
           <InviteCard
             invite={item.invite}
             nowMs={nowMs}
-            onRevoke={() => setRevokedCode(item.invite.code)}
+            onRevoke={() => setCodeToRevoke(item.invite.code)}
           >
             {item.isNewest && <RepeatInviteAction invite={item.invite} />}
           </InviteCard>
@@ -99,7 +99,7 @@ export function CrewList({ crew, nowMs }: Props): ReactElement {
           />
         }
         ListFooterComponent={
-          isAlone ? (
+          isOnlyMember ? (
             <EmptyState
               icon="people-outline"
               title="Bring in your crew"
@@ -115,7 +115,9 @@ export function CrewList({ crew, nowMs }: Props): ReactElement {
           onClose={() => setSelectedUserId(null)}
         />
       )}
-      {revokedCode && <RevokeInviteSheet code={revokedCode} onClose={() => setRevokedCode(null)} />}
+      {codeToRevoke && (
+        <RevokeInviteSheet code={codeToRevoke} onClose={() => setCodeToRevoke(null)} />
+      )}
     </>
   );
 }

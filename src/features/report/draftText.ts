@@ -4,7 +4,7 @@ import { buildPayload } from '../../services/reportDrafts/draftRules';
 import type { ReportDraft } from '../../services/reportDrafts/types';
 import type { ReportPayload } from '../../services/reportQueue/types';
 
-function getTitle({ distanceFromStartM, isOffRoute }: ReportPayload): string {
+function getDraftTitle({ distanceFromStartM, isOffRoute }: ReportPayload): string {
   if (isOffRoute) return 'Report off route';
   return distanceFromStartM === null
     ? 'New report'
@@ -24,7 +24,7 @@ export function getDraftHeading(draft: ReportDraft): { title: string; subtitle: 
   // No-break spaces keep the source in one piece when the subtitle wraps.
   const source = getPositionSource(payload)?.replace(/ /g, '\u00A0');
   return {
-    title: getTitle(payload),
+    title: getDraftTitle(payload),
     subtitle: joinDetails(draft.stageLabel, time, source),
   };
 }

@@ -12,11 +12,11 @@ type Props = Pick<ComponentProps<typeof PickerField>, 'label' | 'style'> &
 
 export function DateTimeField({ label, style, onChange, ...pickerProps }: Props): ReactElement {
   const { DatePicker } = useServices().device;
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { mode, value, timezone } = pickerProps;
 
   function confirmValue(pickedValue: Date): void {
-    setIsPicking(false);
+    setIsPickerVisible(false);
     onChange(pickedValue);
   }
 
@@ -30,14 +30,14 @@ export function DateTimeField({ label, style, onChange, ...pickerProps }: Props)
             ? formatCalendarDate(getCalendarDate(value.getTime(), timezone))
             : formatShortClockTime(value.getTime(), timezone)
         }
-        onPress={() => setIsPicking(true)}
+        onPress={() => setIsPickerVisible(true)}
         style={style}
       />
-      {isPicking && (
+      {isPickerVisible && (
         <DatePicker
           {...pickerProps}
           onConfirm={confirmValue}
-          onDismiss={() => setIsPicking(false)}
+          onDismiss={() => setIsPickerVisible(false)}
         />
       )}
     </>

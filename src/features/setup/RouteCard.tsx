@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { RoutePoint } from '../../services/api/types';
 import { colors } from '../../theme';
 
-const MAP_SHARE_OF_WINDOW_HEIGHT = 0.32;
+const MAP_HEIGHT_RATIO = 0.32;
 
 type Props = {
   routePoints: RoutePoint[] | undefined;
@@ -18,7 +18,7 @@ type Props = {
 
 export function RouteCard({ routePoints, placeholder, children }: Props): ReactElement {
   const { MapView } = useServices().device;
-  const minHeight = useWindowDimensions().height * MAP_SHARE_OF_WINDOW_HEIGHT;
+  const minHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const routes = useMemo(() => routePoints && [{ id: 'route', routePoints }], [routePoints]);
 
   return (

@@ -15,7 +15,7 @@ export function StageFormActions({ stage, onDeleted }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { error, isPending, mutateAsync, reset } = useDeleteStage(stage);
 
-  function askForConfirmation(): void {
+  function requestConfirmation(): void {
     reset();
     setIsConfirming(true);
   }
@@ -46,7 +46,7 @@ export function StageFormActions({ stage, onDeleted }: Props): ReactElement {
             tone="danger"
             title="Delete stage"
             trailing={null}
-            onPress={askForConfirmation}
+            onPress={requestConfirmation}
           />
         )}
       </RowGroup>

@@ -11,8 +11,8 @@ import { HintTour } from '../hints/HintTour';
 import { PinChoiceSheet } from '../map/PinChoiceSheet';
 import { type PinChoice, usePinChoice } from '../map/usePinChoice';
 import { LocationCard } from './LocationCard';
-import { RecentreButton } from './RecentreButton';
-import { StageActions } from './StageActions';
+import { RecenterButton } from './RecenterButton';
+import { StageMapActions } from './StageMapActions';
 import { StageBanners } from './StageBanners';
 import { StageMapLayout } from './StageMapLayout';
 import { StagePanel } from './StagePanel';
@@ -49,9 +49,9 @@ export function StageMapView({ stage, onBack }: Props): ReactElement {
         panel={<StagePanel {...stageProps} onBack={onBack} />}
         banners={<StageBanners {...stageProps} />}
         card={location !== 'granted' && <LocationCard permission={location} />}
-        mapButton={<RecentreButton {...stageCamera} />}
+        mapButton={<RecenterButton {...stageCamera} />}
         actions={
-          <StageActions
+          <StageMapActions
             stageId={stage.id}
             unresolvedCount={incidents.filter(({ status }) => status !== 'resolved').length}
             onReport={handleReport}

@@ -48,7 +48,7 @@ export function hasUserInput({ fields, photoFileName }: ReportDraft): boolean {
   return photoFileName !== null || fieldNames.some((name) => fields[name] !== DEFAULT_FIELDS[name]);
 }
 
-function cleanText(text: string): string | null {
+function sanitizeText(text: string): string | null {
   return text.replace(UNSTORABLE_CHARACTERS, '').trim() || null;
 }
 
@@ -70,7 +70,7 @@ export function buildPayload(draft: ReportDraft): ReportPayload {
     severity: fields.severity,
     type: fields.type,
     isHazard: isHazardReport(fields),
-    carNumber: cleanText(fields.carNumber),
-    note: cleanText(fields.note),
+    carNumber: sanitizeText(fields.carNumber),
+    note: sanitizeText(fields.note),
   };
 }

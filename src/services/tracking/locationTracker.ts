@@ -67,7 +67,7 @@ export function createLocationTracker(dependencies: TrackerDependencies): Locati
     if (store.getState().status === oldStatus) store.setState({ status: newStatus });
   }
 
-  function stopTracking(): void {
+  function resetTracker(): void {
     stopUpdates?.();
     clearTimeout(staleTimer);
     stopUpdates = null;
@@ -75,8 +75,8 @@ export function createLocationTracker(dependencies: TrackerDependencies): Locati
     compassHeading = null;
   }
 
-  function restartTracking(): void {
-    stopTracking();
+  function restartTracker(): void {
+    resetTracker();
     const stageId = openEvent.store.getState().openedStage?.id ?? null;
     const shouldTrack = stageId !== null && permissions.store.getState().location === 'granted';
     store.setState({ ...STOPPED_STATE, stageId, status: shouldTrack ? 'searching' : 'stopped' });
@@ -100,20 +100,20 @@ export function createLocationTracker(dependencies: TrackerDependencies): Locati
 
   const unsubscribers = [
     openEvent.store.subscribe((state, previous) => {
-      if (state.openedStage?.id !== previous.openedStage?.id) restartTracking();
+      if (state.openedStage?.id !== previous.openedStage?.id) restartTracker();
       else if (state.openedStageRoute !== previous.openedStageRoute) reprojectPosition();
     }),
     permissions.store.subscribe((state, previous) => {
-      if (state.location !== previous.location) restartTracking();
+      if (state.location !== previous.location) restartTracker();
     }),
   ];
-  restartTracking();
+  restartTracker();
 
   return {
     store,
     dispose() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
-      stopTracking();
+      resetTracker();
     },
   };
 }

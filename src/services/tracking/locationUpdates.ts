@@ -30,11 +30,11 @@ export function startLocationUpdates(options: LocationUpdatesOptions): Unsubscri
     else unsubscribers.push(unsubscribe);
   }
 
-  function emitFix(fix: PositionFix | null): void {
+  function forwardFix(fix: PositionFix | null): void {
     if (fix && !isStopped) onFix(fix);
   }
 
-  function emitCompassHeading(heading: number): void {
+  function forwardCompassHeading(heading: number): void {
     if (!isStopped) onCompassHeading(heading);
   }
 
@@ -42,7 +42,7 @@ export function startLocationUpdates(options: LocationUpdatesOptions): Unsubscri
     await appStatus.waitForForeground();
     if (isStopped) return;
     try {
-      keepSubscription(await location.watchPosition(emitFix));
+      keepSubscription(await location.watchPosition(forwardFix));
       if (!isStopped) onStart();
     } catch {
       if (isStopped) return;
@@ -54,8 +54,8 @@ export function startLocationUpdates(options: LocationUpdatesOptions): Unsubscri
   void watchPosition();
   // Tracking works without either: a phone can lack a compass, and a cached fix.
   void Promise.allSettled([
-    location.getLastKnownFix(LAST_FIX_MAX_AGE_MS).then(emitFix),
-    location.watchCompassHeading(emitCompassHeading).then(keepSubscription),
+    location.getLastKnownFix(LAST_FIX_MAX_AGE_MS).then(forwardFix),
+    location.watchCompassHeading(forwardCompassHeading).then(keepSubscription),
   ]);
 
   return () => {

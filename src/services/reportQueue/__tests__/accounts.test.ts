@@ -12,10 +12,10 @@ describe('when the token expires with two reports queued', () => {
     app.device.setSignal(false);
     await app.fileReport();
     await app.fileReport();
-    app.server.reportBehaviour = 'expiredToken';
+    app.server.reportBehavior = 'expiredToken';
     app.device.setSignal(true);
     await advanceTime();
-    app.server.reportBehaviour = 'accept';
+    app.server.reportBehavior = 'accept';
     expect(app.getUserId()).toBeUndefined();
     return app;
   }
@@ -46,7 +46,7 @@ describe('when the token expires with two reports queued', () => {
 
 test('uses the reporter’s token when the account changes as a request starts', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['networkError'];
+  app.server.nextBehaviors = ['networkError'];
   await app.fileReport();
   app.reportQueue.flush();
   await app.signIn(OTHER_USER_ID);
@@ -71,7 +71,7 @@ describe('a report that was refused because its author is not a member', () => {
   async function startAsRevokedMember() {
     const app = await startReporting();
     app.device.server.setRoute('GET /events', () => []);
-    app.server.nextBehaviours = ['notMember'];
+    app.server.nextBehaviors = ['notMember'];
     await app.fileReport();
     expect(app.getEntries()).toMatchObject([{ failure: { code: 'not_member' } }]);
     return app;

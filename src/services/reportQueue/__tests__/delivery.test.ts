@@ -34,7 +34,7 @@ describe('delivery', () => {
     app.device.setSignal(false);
     const refusedId = await app.fileReport({ severity: 3 });
     const otherIds = [await app.fileReport(), await app.fileReport({ severity: 1 })];
-    app.server.nextBehaviours = ['invalid'];
+    app.server.nextBehaviors = ['invalid'];
     app.device.setSignal(true);
     await advanceTime();
 
@@ -44,9 +44,9 @@ describe('delivery', () => {
 
   test.each(['portalHtml', 'portalJson', 'proxyForbidden', 'serverError', 'rateLimited'] as const)(
     'keeps a report queued after %s',
-    async (behaviour) => {
+    async (behavior) => {
       const app = await startReporting();
-      app.server.reportBehaviour = behaviour;
+      app.server.reportBehavior = behavior;
       const id = await app.fileReport();
 
       expect(app.getEntries()).toMatchObject([{ id, attemptCount: 1, failure: null }]);
@@ -55,7 +55,7 @@ describe('delivery', () => {
 
   test('stores one incident and sends its photo once after a lost response and a restart', async () => {
     const app = await startReporting();
-    app.server.nextBehaviours = ['lostResponse'];
+    app.server.nextBehaviors = ['lostResponse'];
     const clientId = await app.fileReport({ hasPhoto: true });
     await app.restart();
     await advanceTime(120_000);
@@ -90,7 +90,7 @@ describe('delivery', () => {
   test('sends the time of the tap and of the attempt from a clock that is years wrong', async () => {
     const app = await startReporting();
     jest.setSystemTime(new Date('2001-01-01T00:00:00Z'));
-    app.server.nextBehaviours = ['networkError'];
+    app.server.nextBehaviors = ['networkError'];
     await app.fileReport();
     await advanceTime(5_000);
 
@@ -104,7 +104,7 @@ describe('delivery', () => {
 describe('a failed report', () => {
   async function startWithFailedReport() {
     const app = await startReporting();
-    app.server.nextBehaviours = ['invalid'];
+    app.server.nextBehaviors = ['invalid'];
     await app.fileReport({ hasPhoto: true });
     return app;
   }
@@ -137,7 +137,7 @@ describe('a failed report', () => {
 
   test('cannot be discarded once it is queued again', async () => {
     const app = await startWithFailedReport();
-    app.server.reportBehaviour = 'hang';
+    app.server.reportBehavior = 'hang';
     app.reportQueue.requeue(() => true);
     await app.reportQueue.discard(app.getEntries()[0]!);
 

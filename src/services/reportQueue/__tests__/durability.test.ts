@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { type Behaviour, BEHAVIOURS } from './incidentServer';
+import { type Behavior, BEHAVIORS } from './incidentServer';
 import { advanceTime, type ReportingApp, startReporting } from './reportingHarness';
 
 const USER_IDS = ['user-1', 'user-2'];
@@ -8,9 +8,9 @@ const STORAGE_LATENCY_MS = 5;
 
 type FiledReport = { clientId: string; userId: string; hasPhoto: boolean };
 
-const behaviour = fc.constantFrom(...(Object.keys(BEHAVIOURS) as Behaviour[]));
+const behaviorArbitrary = fc.constantFrom(...(Object.keys(BEHAVIORS) as Behavior[]));
 
-const step = fc.oneof(
+const stepArbitrary = fc.oneof(
   { weight: 3, arbitrary: fc.record({ action: fc.constant('file'), hasPhoto: fc.boolean() }) },
   // The shortest waits end between a storage write and the request that follows it.
   {
@@ -25,7 +25,7 @@ const step = fc.oneof(
   fc.record({ action: fc.constantFrom('restart', 'reconnect', 'retry') }),
 );
 
-type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
+type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function fileReport(app: ReportingApp, hasPhoto: boolean): Promise<FiledReport[]> {
   const userId = app.getUserId();
@@ -38,22 +38,26 @@ async function fileReport(app: ReportingApp, hasPhoto: boolean): Promise<FiledRe
   return [{ clientId, userId, hasPhoto }];
 }
 
-async function runSteps(behaviours: Behaviour[], steps: Step[], check: typeof expectNoneLost) {
+async function runSteps(
+  behaviors: Behavior[],
+  steps: Step[],
+  assertInvariant: typeof expectNoneLost,
+) {
   const app = await startReporting({ storageLatencyMs: STORAGE_LATENCY_MS });
   const reports: FiledReport[] = [];
-  app.server.nextBehaviours = [...behaviours];
-  for (const current of steps) {
-    if (current.action === 'file') reports.push(...(await fileReport(app, current.hasPhoto)));
-    if (current.action === 'wait') await advanceTime(current.durationMs);
-    if (current.action === 'setSignal') app.device.setSignal(current.hasSignal);
-    if (current.action === 'signIn') await app.signIn(current.userId);
-    if (current.action === 'reconnect') app.emitSocketReady();
-    if (current.action === 'retry') app.reportQueue.requeue(() => true);
-    if (current.action === 'restart') {
+  app.server.nextBehaviors = [...behaviors];
+  for (const step of steps) {
+    if (step.action === 'file') reports.push(...(await fileReport(app, step.hasPhoto)));
+    if (step.action === 'wait') await advanceTime(step.durationMs);
+    if (step.action === 'setSignal') app.device.setSignal(step.hasSignal);
+    if (step.action === 'signIn') await app.signIn(step.userId);
+    if (step.action === 'reconnect') app.emitSocketReady();
+    if (step.action === 'retry') app.reportQueue.requeue(() => true);
+    if (step.action === 'restart') {
       await app.restart();
       await advanceTime(2 * STORAGE_LATENCY_MS);
     }
-    check(app, reports);
+    assertInvariant(app, reports);
   }
   return { app, reports };
 }
@@ -69,7 +73,7 @@ function expectNoneLost(app: ReportingApp, reports: FiledReport[]) {
 
 /** Restores the network, and has each user send and retry whatever the app still shows. */
 async function recoverFromFaults(app: ReportingApp) {
-  app.server.nextBehaviours = [];
+  app.server.nextBehaviors = [];
   app.device.setSignal(true);
   await advanceTime(130_000);
   for (const userId of USER_IDS) {
@@ -80,23 +84,23 @@ async function recoverFromFaults(app: ReportingApp) {
   }
 }
 
-const scenario = [
-  fc.array(behaviour, { maxLength: 30, size: 'max' }),
-  fc.array(step, { maxLength: 30, size: 'max' }),
+const scenarioArbitraries = [
+  fc.array(behaviorArbitrary, { maxLength: 30, size: 'max' }),
+  fc.array(stepArbitrary, { maxLength: 30, size: 'max' }),
 ] as const;
 
 test('each report is stored once under its author, or stays visible on the phone', () =>
   fc.assert(
-    fc.asyncProperty(...scenario, async (behaviours, steps) => {
-      await runSteps(behaviours, steps, expectNoneLost);
+    fc.asyncProperty(...scenarioArbitraries, async (behaviors, steps) => {
+      await runSteps(behaviors, steps, expectNoneLost);
     }),
     { numRuns: 100 },
   ));
 
 test('each report and photo arrives, and the phone empties, once the faults end', () =>
   fc.assert(
-    fc.asyncProperty(...scenario, async (behaviours, steps) => {
-      const { app, reports } = await runSteps(behaviours, steps, () => {});
+    fc.asyncProperty(...scenarioArbitraries, async (behaviors, steps) => {
+      const { app, reports } = await runSteps(behaviors, steps, () => {});
       await recoverFromFaults(app);
 
       const storedReports = app.server.incidents.map(({ clientId, reporterId, photoKey }) => ({

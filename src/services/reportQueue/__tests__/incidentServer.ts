@@ -7,7 +7,7 @@ import {
 import type { Incident } from '../../api/types';
 
 /** What can happen to a request. `commit` is the server's normal handling of it. */
-export const BEHAVIOURS = {
+export const BEHAVIORS = {
   accept: (commit: () => Incident) => commit(),
   networkError: () => Promise.reject(new TypeError('Network request failed')),
   lostResponse(commit: () => Incident) {
@@ -29,7 +29,7 @@ export const BEHAVIOURS = {
   notMember: () => buildErrorResponse(403, 'not_member'),
 };
 
-export type Behaviour = keyof typeof BEHAVIOURS;
+export type Behavior = keyof typeof BEHAVIORS;
 
 export const getToken = (userId: string) => `token-${userId}`;
 
@@ -39,9 +39,9 @@ export function createIncidentServer(server: ReturnType<typeof createFakeServer>
   const state = {
     incidents,
     /** Each is used for one request, before the default applies. */
-    nextBehaviours: [] as Behaviour[],
-    reportBehaviour: 'accept' as Behaviour,
-    photoBehaviour: 'accept' as Behaviour,
+    nextBehaviors: [] as Behavior[],
+    reportBehavior: 'accept' as Behavior,
+    photoBehavior: 'accept' as Behavior,
     getReportRequests: () => server.getRequests('POST /incidents'),
     getPhotoRequests: () => server.getRequests('PUT /incidents/:id/photo'),
   };
@@ -61,10 +61,10 @@ export function createIncidentServer(server: ReturnType<typeof createFakeServer>
   }
 
   server.setRoute('POST /incidents', (request) =>
-    BEHAVIOURS[state.nextBehaviours.shift() ?? state.reportBehaviour](() => storeReport(request)),
+    BEHAVIORS[state.nextBehaviors.shift() ?? state.reportBehavior](() => storeReport(request)),
   );
   server.setRoute('PUT /incidents/:id/photo', (request) =>
-    BEHAVIOURS[state.nextBehaviours.shift() ?? state.photoBehaviour](() => storePhoto(request)),
+    BEHAVIORS[state.nextBehaviors.shift() ?? state.photoBehavior](() => storePhoto(request)),
   );
   return state;
 }

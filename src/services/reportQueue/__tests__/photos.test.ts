@@ -10,7 +10,7 @@ test('deletes the file once the photo is delivered', async () => {
 
 test('holds a photo back while a report is on its way', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['hang'];
+  app.server.nextBehaviors = ['hang'];
   await app.fileReport();
   await app.fileReport({ hasPhoto: true });
 
@@ -19,7 +19,7 @@ test('holds a photo back while a report is on its way', async () => {
 
 test('does not delay a report behind a hanging photo', async () => {
   const app = await startReporting();
-  app.server.photoBehaviour = 'hang';
+  app.server.photoBehavior = 'hang';
   await app.fileReport({ hasPhoto: true });
   await app.fileReport();
 
@@ -28,7 +28,7 @@ test('does not delay a report behind a hanging photo', async () => {
 
 test('interrupts a photo for a new report, and sends it again afterwards', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['accept', 'hang'];
+  app.server.nextBehaviors = ['accept', 'hang'];
   await app.fileReport({ hasPhoto: true });
   await app.fileReport();
 
@@ -37,7 +37,7 @@ test('interrupts a photo for a new report, and sends it again afterwards', async
 
 test('retries a photo after a restart without sending its report again', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['accept', 'networkError'];
+  app.server.nextBehaviors = ['accept', 'networkError'];
   await app.fileReport({ hasPhoto: true });
   await app.restart();
 
@@ -47,7 +47,7 @@ test('retries a photo after a restart without sending its report again', async (
 
 test('keeps a photo queued when a captive portal answers 200', async () => {
   const app = await startReporting();
-  app.server.photoBehaviour = 'portalJson';
+  app.server.photoBehavior = 'portalJson';
   await app.fileReport({ hasPhoto: true });
 
   expect(app.getEntries()).toMatchObject([{ kind: 'photo', failure: null }]);
@@ -55,7 +55,7 @@ test('keeps a photo queued when a captive portal answers 200', async () => {
 
 test('lets a slow photo continue when the socket reconnects', async () => {
   const app = await startReporting();
-  app.server.photoBehaviour = 'hang';
+  app.server.photoBehavior = 'hang';
   await app.fileReport({ hasPhoto: true });
   app.emitSocketReady();
   await advanceTime();
@@ -74,7 +74,7 @@ test('delivers the report and fails the photo when its file is gone', async () =
 
 test('skips the photo of a repeated report whose incident already has one', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['lostResponse'];
+  app.server.nextBehaviors = ['lostResponse'];
   await app.fileReport({ hasPhoto: true });
   app.server.incidents[0]!.photoKey = 'photo-key';
   await advanceTime(5_000);
@@ -95,7 +95,7 @@ test('uploads a photo that is added to a delivered incident', async () => {
 
 test('replaces a refused photo with a new one', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['accept', 'invalid', 'hang'];
+  app.server.nextBehaviors = ['accept', 'invalid', 'hang'];
   await app.fileReport({ hasPhoto: true });
   const photoFileName = await app.device.photoStorage.savePhoto('uri');
   await app.reportQueue.addPhoto(app.server.incidents[0]!, REPORT_CONTEXT, photoFileName);

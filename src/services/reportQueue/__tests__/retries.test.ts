@@ -10,7 +10,7 @@ const TRIGGERS: Record<string, (app: ReportingApp) => unknown> = {
 
 test('retries after 5 s, 15 s and then every 60 s', async () => {
   const app = await startReporting();
-  app.server.reportBehaviour = 'networkError';
+  app.server.reportBehavior = 'networkError';
   const startMs = Date.now();
   await app.fileReport();
   await advanceTime(200_000);
@@ -21,7 +21,7 @@ test('retries after 5 s, 15 s and then every 60 s', async () => {
 
 test.each(Object.keys(TRIGGERS))('ends the backoff when %s', async (trigger) => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['networkError'];
+  app.server.nextBehaviors = ['networkError'];
   const clientId = await app.fileReport();
   await TRIGGERS[trigger]!(app);
   await advanceTime();
@@ -33,7 +33,7 @@ test.each(['the signal returns', 'the socket is ready'])(
   'replaces a hanging request when %s',
   async (trigger) => {
     const app = await startReporting();
-    app.server.nextBehaviours = ['hang'];
+    app.server.nextBehaviors = ['hang'];
     await app.fileReport();
     TRIGGERS[trigger]!(app);
     await advanceTime();
@@ -45,7 +45,7 @@ test.each(['the signal returns', 'the socket is ready'])(
 
 test('does not delay a newer report behind a hanging request', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['hang'];
+  app.server.nextBehaviors = ['hang'];
   await app.fileReport({ severity: 3 });
   const clientId = await app.fileReport({ severity: 1 });
 
@@ -54,7 +54,7 @@ test('does not delay a newer report behind a hanging request', async () => {
 
 test('retries a hanging request after its timeout and the backoff', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['hang'];
+  app.server.nextBehaviors = ['hang'];
   await app.fileReport();
   await advanceTime(10_000 + 5_000);
 
@@ -68,7 +68,7 @@ test.each([
   'delivers $expectedCount on a position update after timers were paused for $pausedMs ms',
   async ({ pausedMs, expectedCount }) => {
     const app = await startReporting();
-    app.server.nextBehaviours = ['networkError'];
+    app.server.nextBehaviors = ['networkError'];
     await app.fileReport();
     jest.setSystemTime(Date.now() + pausedMs);
     app.emitPosition(1000);
@@ -80,7 +80,7 @@ test.each([
 
 test('keeps the backoff when the clock is set back', async () => {
   const app = await startReporting();
-  app.server.nextBehaviours = ['networkError'];
+  app.server.nextBehaviors = ['networkError'];
   await app.fileReport();
   jest.setSystemTime(Date.now() - 3_600_000);
   await advanceTime(5_000);

@@ -11,7 +11,7 @@ import {
   listDistances,
 } from '../../../helpers/__tests__/simulatedDrive';
 import { locateDistance } from '../../../helpers/geometry';
-import { startTracking } from './trackingHarness';
+import { startTrackingServices } from './trackingHarness';
 
 const MINUTE_MS = 60_000;
 const APPROACH_M = [4500, 4600, 4750];
@@ -26,7 +26,7 @@ const crash = buildIncident({
 
 /** Starts the services with the crash cached, and drives to 250 m before it. */
 async function approachCrash(options = {}) {
-  const tracking = await startTracking({ incidents: [crash], ...options });
+  const tracking = await startTrackingServices({ incidents: [crash], ...options });
   tracking.driveThrough(...APPROACH_M);
   return tracking;
 }
@@ -142,11 +142,11 @@ describe('with a hazard on the next leg, 100 m away', () => {
     const distanceFromStartM = route.at(-2).distanceM - 180;
     const { lat, lng } = locateDistance(route, distanceFromStartM);
     const incidents = [{ ...crash, lat, lng, distanceFromStartM }];
-    const tracking = await startTracking({ incidents, openedStageRoute: route });
+    const tracking = await startTrackingServices({ incidents, openedStageRoute: route });
     for (const distanceM of listDistances(0, endM)) {
       jest.advanceTimersByTime(1000);
       const fix = createFix(locateDistance(route, distanceM), { timestampMs: Date.now() });
-      tracking.device.location.emitFix(fix);
+      tracking.device.location.emitPositionFix(fix);
     }
     return tracking;
   }

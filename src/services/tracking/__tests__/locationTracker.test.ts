@@ -4,7 +4,7 @@ import {
   buildStageRoute,
 } from '../../../../__integration__/support/factories';
 import { createFakeDevice } from '../../../../__integration__/support/fakeDevice';
-import { startTracking } from './trackingHarness';
+import { startTrackingServices } from './trackingHarness';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -14,7 +14,7 @@ afterEach(() => {
 });
 
 test('places a fix on the opened stage', async () => {
-  const { driveThrough, getState } = await startTracking();
+  const { driveThrough, getState } = await startTrackingServices();
 
   driveThrough(3400);
 
@@ -22,13 +22,13 @@ test('places a fix on the opened stage', async () => {
 });
 
 test('does not use location while no stage is opened', async () => {
-  const { device } = await startTracking({ openedStage: null });
+  const { device } = await startTrackingServices({ openedStage: null });
 
   expect(device.location.isWatching()).toBe(false);
 });
 
 test('stops and discards the position when the stage is left', async () => {
-  const { device, openEvent, driveThrough, getState } = await startTracking();
+  const { device, openEvent, driveThrough, getState } = await startTrackingServices();
   driveThrough(3400);
 
   openEvent.store.setState({ openedStage: null });
@@ -42,7 +42,7 @@ test('ends updates that start only after the stage was left', async () => {
   const unsubscribe = jest.fn();
   let finishStart;
   device.location.watchPosition = () => new Promise((resolve) => (finishStart = resolve));
-  const { openEvent } = await startTracking({ device });
+  const { openEvent } = await startTrackingServices({ device });
 
   openEvent.store.setState({ openedStage: null });
   finishStart(unsubscribe);
@@ -52,7 +52,7 @@ test('ends updates that start only after the stage was left', async () => {
 });
 
 test('keeps the position when the opened stage changes status', async () => {
-  const { openEvent, driveThrough, getState } = await startTracking();
+  const { openEvent, driveThrough, getState } = await startTrackingServices();
   driveThrough(3400);
 
   openEvent.store.setState({ openedStage: buildStage({ status: 'cleared' }) });
@@ -61,7 +61,7 @@ test('keeps the position when the opened stage changes status', async () => {
 });
 
 test.each(['denied', 'approximate'])('stops when location becomes %s', async (location) => {
-  const { device, permissions } = await startTracking();
+  const { device, permissions } = await startTrackingServices();
 
   permissions.store.setState({ location });
 
@@ -69,7 +69,7 @@ test.each(['denied', 'approximate'])('stops when location becomes %s', async (lo
 });
 
 test('restarts when location is allowed again', async () => {
-  const { device, permissions } = await startTracking();
+  const { device, permissions } = await startTrackingServices();
   permissions.store.setState({ location: 'denied' });
 
   permissions.store.setState({ location: 'granted' });
@@ -79,7 +79,7 @@ test('restarts when location is allowed again', async () => {
 });
 
 test('is stale 10 s after the latest fix', async () => {
-  const { driveThrough, getState } = await startTracking();
+  const { driveThrough, getState } = await startTrackingServices();
   driveThrough(3400);
 
   jest.advanceTimersByTime(9_999);
@@ -90,32 +90,32 @@ test('is stale 10 s after the latest fix', async () => {
 
 test('starts from the last known fix, marked as stale', async () => {
   const device = createFakeDevice();
-  device.location.emitFix(buildFix(2000, { timestampMs: Date.now() - 30_000 }));
+  device.location.emitPositionFix(buildFix(2000, { timestampMs: Date.now() - 30_000 }));
 
-  const { getState } = await startTracking({ device });
+  const { getState } = await startTrackingServices({ device });
 
   expect(getState()).toMatchObject({ status: 'stale', position: { distanceFromStartM: 2000 } });
 });
 
 test('ignores a replayed fix that precedes the latest one', async () => {
-  const { device, driveThrough, getState } = await startTracking();
+  const { device, driveThrough, getState } = await startTrackingServices();
   driveThrough(3400);
 
-  device.location.emitFix(buildFix(1000, { timestampMs: Date.now() - 2000 }));
+  device.location.emitPositionFix(buildFix(1000, { timestampMs: Date.now() - 2000 }));
 
   expect(getState().position.distanceFromStartM).toBe(3400);
 });
 
 test('ignores a fix older than 60 s', async () => {
-  const { device, getState } = await startTracking();
+  const { device, getState } = await startTrackingServices();
 
-  device.location.emitFix(buildFix(1000, { timestampMs: Date.now() - 61_000 }));
+  device.location.emitPositionFix(buildFix(1000, { timestampMs: Date.now() - 61_000 }));
 
   expect(getState()).toMatchObject({ status: 'searching', position: null });
 });
 
 test('accepts fixes after the device clock is set back', async () => {
-  const { driveThrough, getState } = await startTracking();
+  const { driveThrough, getState } = await startTrackingServices();
   driveThrough(3400);
 
   jest.setSystemTime(Date.now() - 3_600_000);
@@ -127,7 +127,7 @@ test('accepts fixes after the device clock is set back', async () => {
 test('reports a failed start and recovers on a later attempt', async () => {
   const device = createFakeDevice();
   jest.spyOn(device.location, 'watchPosition').mockRejectedValueOnce(new Error('Location is off'));
-  const { getState } = await startTracking({ device });
+  const { getState } = await startTrackingServices({ device });
   expect(getState().status).toBe('failed');
 
   await jest.advanceTimersByTimeAsync(5_000);
@@ -139,7 +139,7 @@ test('reports a failed start and recovers on a later attempt', async () => {
 test('tracks on a phone without a compass', async () => {
   const device = createFakeDevice();
   jest.spyOn(device.location, 'watchCompassHeading').mockRejectedValue(new Error('No compass'));
-  const { driveThrough, getState } = await startTracking({ device });
+  const { driveThrough, getState } = await startTrackingServices({ device });
 
   driveThrough(3400);
 
@@ -151,16 +151,18 @@ test.each([
   ['the direction of travel while driving', { heading: 42, speedMps: 20 }, 42],
   ['unknown in a car whose fix has none', { heading: null, speedMps: 20 }, null],
 ])('the heading is %s', async (_, motion, expected) => {
-  const { device, getState } = await startTracking();
+  const { device, getState } = await startTrackingServices();
   device.location.emitCompassHeading(200);
 
-  device.location.emitFix(buildFix(3400, motion));
+  device.location.emitPositionFix(buildFix(3400, motion));
 
   expect(getState().position.heading).toBe(expected);
 });
 
 test('gives the latest fix its km when the route loads', async () => {
-  const { openEvent, driveThrough, getState } = await startTracking({ openedStageRoute: null });
+  const { openEvent, driveThrough, getState } = await startTrackingServices({
+    openedStageRoute: null,
+  });
   driveThrough(3400);
   expect(getState().position.distanceFromStartM).toBeNull();
 

@@ -12,7 +12,7 @@ import { createFakeDevice } from '../../../../__integration__/support/fakeDevice
 import { createTrackingServices } from '../../tracking';
 
 /** Starts the tracking services on an opened stage, with stores in place of the core services. */
-export async function startTracking({
+export async function startTrackingServices({
   device = createFakeDevice(),
   user = buildUser(),
   incidents = [],
@@ -46,7 +46,7 @@ export async function startTracking({
     driveThrough(...distancesM: number[]) {
       for (const distanceM of distancesM) {
         jest.advanceTimersByTime(1000);
-        device.location.emitFix(buildFix(distanceM));
+        device.location.emitPositionFix(buildFix(distanceM));
       }
     },
   };

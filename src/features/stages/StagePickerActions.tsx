@@ -9,7 +9,7 @@ import { StageChoiceSheet } from '../board/StageChoiceSheet';
 type Props = { stages: Stage[] };
 
 /** For RACB, HQ and the 0 car: a stage's Clearance without opening its map, and HQ's Event setup. */
-export function StageActions({ stages }: Props): ReactElement | null {
+export function StagePickerActions({ stages }: Props): ReactElement | null {
   const navigation = useNavigation();
   const { role } = useOpenEvent();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -8,7 +8,7 @@ import { ReportButton } from './ReportButton';
 
 type Props = { stageId: string; unresolvedCount: number; onReport: () => void };
 
-export function StageActions({ stageId, unresolvedCount, onReport }: Props): ReactElement {
+export function StageMapActions({ stageId, unresolvedCount, onReport }: Props): ReactElement {
   const navigation = useNavigation();
 
   return (

@@ -9,7 +9,7 @@ const APPEARANCES = {
   fitRoutes: { icon: 'scan-outline', label: 'Show the whole stage' },
 } as const;
 
-export function RecentreButton({ nextMode, setMode }: StageCamera): ReactElement | null {
+export function RecenterButton({ nextMode, setMode }: StageCamera): ReactElement | null {
   return (
     nextMode && (
       <IconButton
