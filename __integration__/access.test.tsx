@@ -66,7 +66,7 @@ describe('when HQ becomes course crew', () => {
     return device;
   }
 
-  test('the Live board gives way to the stages', async () => {
+  test('the Stage picker replaces the Live board', async () => {
     await changeRole('event');
 
     expect(screen.queryByText('Live board')).toBeNull();

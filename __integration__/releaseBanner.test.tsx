@@ -19,7 +19,7 @@ it('lists the unresolved hazards of the stage', async () => {
   expect(screen.getByText('Debris at km 3.4')).toBeTruthy();
 });
 
-it('takes its notification away when the approval is withdrawn', async () => {
+it('dismisses its notification when the approval is withdrawn', async () => {
   const { device, data, emitMessage } = await renderZeroCar();
   const dismissNotification = jest.spyOn(device.notifier, 'dismiss');
   const request = { ...APPROVED_REQUEST, state: 'rejected', version: 3 } as const;

@@ -60,7 +60,7 @@ export function createSimulatedPhone(apiUrl: string): SimulatedPhone {
   const setScreenLock = simulateScreenLock();
   simulateSafeArea();
 
-  // Whoever moves the phone emits its fixes by changing the position.
+  // A moving phone emits a fix with each change of position, so only one at rest needs a timer.
   setInterval(() => {
     if (!state.getState().position?.speedMps) location.emitCurrentFix();
   }, FIX_INTERVAL_MS);

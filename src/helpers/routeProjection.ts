@@ -1,7 +1,7 @@
 /**
- * Places fixes on a route. Where several passes of the route lie within GPS error, each pass and
+ * Projects fixes onto a route. Where several passes of the route lie within GPS error, each pass and
  * direction of travel is a hypothesis with a cost (a negative log-likelihood) that carries over
- * from fix to fix, as in the Viterbi algorithm. The cheapest one is the readout, and the others
+ * from fix to fix, as in the Viterbi algorithm. The lowest-cost one is the readout, and the others
  * remain available, so later fixes correct a wrong choice.
  */
 import type { PositionFix } from '../lib/position';
@@ -21,7 +21,7 @@ const TRAVEL_ERROR_MPS = 5;
 const TRAVEL_MISMATCH_WEIGHT = 6;
 const OPPOSITE_HEADING_COST = 6;
 const U_TURN_COST = 24;
-/** Paid per fix by every hypothesis but the readout, so that noise never swaps two equal laps. */
+/** Added per fix to every hypothesis but the readout, so that noise never swaps two equal laps. */
 const RUNNER_UP_COST = 0.3;
 /** Without history, prefer the stage direction, then the first lap. */
 const INITIAL_REVERSE_COST = 6;
@@ -108,7 +108,7 @@ function getInitialCost(passes: RoutePass[], pass: RoutePass, direction: RouteDi
   return (isLaterPass ? INITIAL_LATER_PASS_COST : 0) + (direction === 1 ? 0 : INITIAL_REVERSE_COST);
 }
 
-/** The cost of the cheapest way to reach `pass` from a hypothesis of the previous fix. */
+/** The minimum cost of a transition to `pass` from a hypothesis of the previous fix. */
 function getTransitionCost(
   history: ProjectionHistory,
   fix: PositionFix,
@@ -121,7 +121,7 @@ function getTransitionCost(
 
   const costs = history.hypotheses.map((origin) => {
     const roadTravelM = (pass.distanceFromStartM - origin.distanceFromStartM) * direction;
-    // The logarithm keeps a jump to another part of the route affordable after a wrong choice.
+    // The logarithm limits the cost of a jump to another part of the route after a wrong choice.
     const mismatchCost = Math.log1p(((roadTravelM - straightTravelM) / toleranceM) ** 2);
     const turnCost = origin.direction === direction ? 0 : U_TURN_COST;
     return origin.cost + TRAVEL_MISMATCH_WEIGHT * mismatchCost + turnCost;

@@ -4,7 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import type { CacheMessage } from '../services/cache/messageReducers';
 
 /**
- * A call that changes the open event. `sendChange` resolves to the change as a message. The event
+ * A mutation of the open event. `sendChange` resolves to the change as a message. The event
  * is fetched again when the socket may not report the side effects, and after any error: a refusal
  * can mean that the cache is stale, and a call without a response may have taken effect.
  */

@@ -3,7 +3,7 @@ import type { ErrorBody, ErrorCode } from '../services/api/types';
 /**
  * - `network`, `timeout`: no response arrived.
  * - `server`: a 5xx, or a response that did not come from the API (a proxy or captive portal).
- * - `rejected`: a 4xx with the API's error body. Only this kind is the server's own verdict.
+ * - `rejected`: a 4xx with the API's error body. Only this kind is a refusal by the API itself.
  */
 export type ApiErrorKind = 'network' | 'timeout' | 'server' | 'rejected';
 

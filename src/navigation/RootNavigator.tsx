@@ -21,7 +21,7 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.accent },
 };
 
-/** Keeps the navigation stack and the stored selection of event and stage in step. */
+/** Synchronises the navigation stack with the stored selection of event and stage. */
 export function RootNavigator(): ReactElement {
   const { selection } = useServices();
   const navigationRef = useNavigationContainerRef();

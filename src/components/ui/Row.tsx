@@ -17,7 +17,7 @@ export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-ch
   icon?: IconName;
   /** Colours the icon tile. `danger` also colours the title. */
   tone?: Tone;
-  /** Takes the position of the icon tile. */
+  /** Replaces the icon tile. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; pass null for neither. */
   trailing?: ReactNode;

@@ -30,7 +30,7 @@ export function GoogleMarkers(props: Props): ReactElement {
     <>
       {markers.map((marker) => (
         <BitmapMarker
-          // Google draws a marker as a bitmap and misses later changes, so a new look needs a new key.
+          // Google draws a marker as a bitmap and misses later changes, so each appearance has its own key.
           key={getAppearanceKey(marker)}
           size={marker.size}
           coordinate={toLatLng(toCoordinate(marker.point))}

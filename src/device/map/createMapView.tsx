@@ -13,7 +13,7 @@ export function createMapView({ hasMapKey }: { hasMapKey: boolean }): ComponentT
 
 /**
  * The Google map draws nothing before `onMapReady`, and has no event for a failed start. The SVG
- * map covers it until then, for good if the event never comes.
+ * map covers it until then, and permanently if the event never fires.
  */
 function GoogleMapWithFallback({ style, ...props }: RouteMapProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();

@@ -15,7 +15,7 @@ import { OverrideAction } from './OverrideAction';
 
 type Props = { stage: Stage };
 
-/** The Critical incidents that block the release, or a one-line account of the stage. */
+/** The Critical incidents that block the release, or a one-line summary of the stage. */
 export function ClearanceIncidents({ stage }: Props): ReactElement {
   const navigation = useNavigation();
   const { role } = useOpenEvent();

@@ -8,7 +8,7 @@ import { InviteCodeForm } from './InviteCodeForm';
 
 type Props = { onJoin: (event: MemberEvent) => void; onCreateEvent: () => void };
 
-/** The empty state of Events. The explanation makes way for the keyboard. */
+/** The empty state of Events. The explanation is hidden while the keyboard is open. */
 export function InvitationPrompt({ onJoin, onCreateEvent }: Props): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
 

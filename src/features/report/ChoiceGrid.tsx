@@ -46,7 +46,6 @@ function ChoiceTiles<Value>({ title, choices, value, onChange }: Props<Value>): 
 /** A radio group of large tiles, three to a row. Memoised, so that typing and Send skip it. */
 export const ChoiceGrid = memo(ChoiceTiles) as typeof ChoiceTiles;
 
-// The padding makes up for the thinner border, so that selecting a tile moves nothing.
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
@@ -63,6 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // The smaller padding offsets the thicker border, so that selecting a tile moves nothing.
   selected: {
     borderWidth: 2,
     borderColor: colors.panel,

@@ -30,7 +30,7 @@ type Props = {
   stageId?: string;
 };
 
-/** Tells the reporter what HQ has and has not received. Renders nothing when there is no news. */
+/** Tells the reporter what HQ has and has not received. Renders nothing without a notice. */
 export function DeliveryBanners({ stageId }: Props): ReactElement | null {
   const navigation = useNavigation();
   const queue = useReportQueue();
@@ -79,7 +79,7 @@ export function DeliveryBanners({ stageId }: Props): ReactElement | null {
 function useUnfinishedDraft() {
   const eventId = useOpenEvent().id;
   const draft = useReportDrafts().find((candidate) => candidate.eventId === eventId);
-  // The draft of a form that covers this screen is in progress, not left behind.
+  // The draft of a form that covers this screen is in progress, not abandoned.
   return useIsScreenFocused() ? draft : undefined;
 }
 

@@ -6,7 +6,7 @@ import { colors, spacing } from '../../theme';
 
 type Props = { pendingFileName: string | null; onPress: () => void };
 
-/** Takes the route's position until a file has been read. */
+/** Replaces the route card until a file has been read. */
 export function GpxPrompt({ pendingFileName, onPress }: Props): ReactElement {
   if (pendingFileName !== null) {
     return (

@@ -10,7 +10,7 @@ const MAP_HEIGHT_RATIO = 0.32;
 
 type Props = {
   routePoints: RoutePoint[] | undefined;
-  /** Takes the map's position while `routePoints` is undefined. */
+  /** Replaces the map while `routePoints` is undefined. */
   placeholder?: ReactNode;
   /** The rows below the map. */
   children: ReactNode;

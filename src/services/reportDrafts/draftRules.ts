@@ -55,7 +55,7 @@ function sanitizeText(text: string): string | null {
 export function buildPayload(draft: ReportDraft): ReportPayload {
   const { fields } = draft;
   const typedDistanceM = parseTypedKm(fields.typedKm, draft.stageLengthM);
-  // A typed km describes another place than the phone's, so the fix is left out.
+  // A typed km describes a position other than the phone's, so the fix is left out.
   const position =
     typedDistanceM === null
       ? (draft.position ?? NO_POSITION)

@@ -70,7 +70,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
     const timer = setTimeout(stopWaiting, FIX_TIMEOUT_MS);
     const unsubscribe = trackerStore.subscribe(({ position: trackedPosition }) => {
       const nowMs = Date.now();
-      // Android pauses timers in the background, and a late fix would be from another place.
+      // Android pauses timers in the background, and a late fix would be from another position.
       if (nowMs > deadlineMs || !isStageTracked(stageId)) return stopWaiting();
 
       const position = capturePosition(trackedPosition, nowMs);
@@ -88,7 +88,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
   return {
     store,
     async load() {
-      // Taken before the read, during which the queue can deliver a report and forget it.
+      // Taken before the read, during which the queue can deliver a report and remove it.
       const queuedIds = new Set(reportQueue.store.getState().entries.map(({ id }) => id));
       const { records } = await recordStorage.readAll();
       for (const draft of records) {

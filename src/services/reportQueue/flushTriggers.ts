@@ -29,7 +29,7 @@ function subscribeToJoinedEvents(
   });
 }
 
-/** Flushes the queue at every sign that an upload could now succeed. */
+/** Flushes the queue on every event after which an upload can succeed. */
 export function subscribeToFlushTriggers(
   queue: ReportQueue,
   { session, appStatus, connection, queryClient }: TriggerSources,

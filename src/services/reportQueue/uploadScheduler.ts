@@ -26,7 +26,7 @@ function compareUrgency(first: QueuedReport, second: QueuedReport): number {
 
 /**
  * Decides when each entry is uploaded. Reports go concurrently, the most severe first, so that a
- * request that hangs delays no other. Photos go one at a time, when no report is on its way.
+ * request that hangs delays no other. Photos go one at a time, when no report is in flight.
  */
 export function createUploadScheduler({
   getUploadableEntries,

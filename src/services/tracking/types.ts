@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Movement } from '../../helpers/movement';
 import type { PositionFix } from '../../lib/position';
 
-/** A fix, placed on the route of the opened stage. */
+/** A fix, projected onto the route of the opened stage. */
 export type TrackedPosition = {
   fix: PositionFix;
   /** Whole metres. Kept when off route; null until the stage's route has loaded. */

@@ -8,7 +8,7 @@ test('deletes the file once the photo is delivered', async () => {
   expect(app.device.photoStorage.fileNames.size).toBe(0);
 });
 
-test('holds a photo back while a report is on its way', async () => {
+test('defers a photo while a report is in flight', async () => {
   const app = await startReporting();
   app.server.nextBehaviors = ['hang'];
   await app.fileReport();

@@ -13,7 +13,7 @@ afterEach(() => {
   jest.clearAllTimers();
 });
 
-test('places a fix on the opened stage', async () => {
+test('projects a fix onto the opened stage', async () => {
   const { driveThrough, getState } = await startTrackingServices();
 
   driveThrough(3400);
