@@ -18,12 +18,16 @@ export type LaunchState = {
 };
 
 /** The app reopens an event or a stage only if it finds the record in its cache. */
-async function writeQueryCache(storage: KeyValueStorage, event: MemberEvent, stages?: Stage[]) {
+async function writeQueryCache(
+  storage: KeyValueStorage,
+  event: MemberEvent,
+  stages?: Stage[],
+): Promise<void> {
   const queryClient = createQueryClient();
   queryClient.setQueryData(queryKeys.events(), [event]);
   if (stages) queryClient.setQueryData(queryKeys.stages(event.id), stages);
 
-  let onWrite = () => {};
+  let onWrite = (): void => {};
   const written = new Promise<void>((resolve) => (onWrite = resolve));
   const { restored, unsubscribe } = persistQueryCache(queryClient, {
     ...storage,

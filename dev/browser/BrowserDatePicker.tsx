@@ -15,7 +15,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
     isDateMode && minimumDate ? formatWallClock(minimumDate, timezone).slice(0, 10) : '';
   const isValid = !!text && text >= minimumText;
 
-  function confirmValue() {
+  function confirmValue(): void {
     onConfirm(parseWallClock(isDateMode ? `${text} ${time}` : `${date} ${text}`, timezone));
   }
 

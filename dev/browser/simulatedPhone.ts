@@ -65,11 +65,11 @@ export function createSimulatedPhone(apiUrl: string): SimulatedPhone {
     if (!state.getState().position?.speedMps) location.emitCurrentFix();
   }, FIX_INTERVAL_MS);
 
-  function recordOutput(output: PhoneOutput) {
+  function recordOutput(output: PhoneOutput): void {
     activity.setState(({ outputs }) => ({ outputs: [...outputs, output] }));
   }
 
-  function setLocked(isLocked: boolean) {
+  function setLocked(isLocked: boolean): void {
     activity.setState({ isLocked });
     setScreenLock(isLocked);
   }

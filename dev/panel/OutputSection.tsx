@@ -18,7 +18,7 @@ export function OutputSection({ phone }: OutputSectionProps): ReactElement {
   const outputs = useStore(phone.activity, (activity) => activity.outputs);
   const latestOutputs = outputs.slice(-VISIBLE_OUTPUT_COUNT).reverse();
 
-  function openNotification(message: NonNullable<PhoneOutput['message']>) {
+  function openNotification(message: NonNullable<PhoneOutput['message']>): void {
     phone.setLocked(false);
     phone.services.notifier.emitMessage(message);
   }

@@ -16,7 +16,7 @@ export function SignInSection({ apiUrl, onSignIn }: SignInSectionProps): ReactEl
     fetchDevLogins(apiUrl).then(setLogins, () => setErrorText(`Can't reach ${apiUrl}`));
   }, [apiUrl]);
 
-  async function signIn(email: string) {
+  async function signIn(email: string): Promise<void> {
     setErrorText(null);
     try {
       const session = await signInByEmail(apiUrl, email);

@@ -40,7 +40,7 @@ function useOpenedRoute({ services }: SimulatedPhone): RoutePoint[] | null {
 
   useEffect(() => {
     let isCurrent = true;
-    async function loadRoute(stageId: string) {
+    async function loadRoute(stageId: string): Promise<void> {
       const { api } = createDirectApi(services.apiUrl, await services.tokenStorage.readToken());
       const params = { path: { stageId } };
       const route = await unwrap(api.GET('/stages/{stageId}/route', { params }));

@@ -19,14 +19,14 @@ const HEALTH_POLL_INTERVAL_MS = 250;
 const children: ChildProcess[] = [];
 let isStopping = false;
 
-function stopChildren(exitCode: number) {
+function stopChildren(exitCode: number): void {
   if (isStopping) return;
   isStopping = true;
   process.exitCode = exitCode;
   children.forEach((child) => child.kill('SIGTERM'));
 }
 
-function superviseChild(child: ChildProcess) {
+function superviseChild(child: ChildProcess): void {
   children.push(child);
   child.on('exit', (exitCode) => stopChildren(exitCode ?? 1));
 }
@@ -39,7 +39,7 @@ function getLanApiUrl(): string {
   return `http://${lanInterface.address}:${DEV_PORTS.api}`;
 }
 
-function startServer(host: string) {
+function startServer(host: string): void {
   superviseChild(
     spawn(getPythonPath(), ['-m', 'dev'], {
       cwd: SERVER_DIRECTORY,
@@ -50,7 +50,7 @@ function startServer(host: string) {
 }
 
 /** Expo keeps the terminal, for its QR code and keyboard commands. */
-function startExpo(expoArguments: string[], environment: Record<string, string>) {
+function startExpo(expoArguments: string[], environment: Record<string, string>): void {
   const command = [require.resolve('expo/bin/cli'), 'start', ...expoArguments];
   superviseChild(
     spawn(process.execPath, [...command, '--port', DEV_PORTS.web], {
@@ -61,7 +61,7 @@ function startExpo(expoArguments: string[], environment: Record<string, string>)
   );
 }
 
-async function waitForServer() {
+async function waitForServer(): Promise<void> {
   while (!isStopping) {
     const response = await fetch(`${LOOPBACK_API_URL}/health`).catch(() => null);
     if (response?.ok) return;
@@ -69,7 +69,7 @@ async function waitForServer() {
   }
 }
 
-async function startDevelopment(isPhoneMode: boolean) {
+async function startDevelopment(isPhoneMode: boolean): Promise<void> {
   const apiUrl = isPhoneMode ? (process.env.API_URL ?? getLanApiUrl()) : LOOPBACK_API_URL;
   startServer(isPhoneMode ? '0.0.0.0' : '127.0.0.1');
   await waitForServer();

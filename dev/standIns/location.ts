@@ -18,15 +18,15 @@ export function createSimulatedLocation(store: PhoneStateStore): SimulatedLocati
   let lastFix: PositionFix | null = null;
   let watcherCount = 0;
 
-  const isPermitted = () =>
+  const isPermitted = (): boolean =>
     ['granted', 'approximate'].includes(store.getState().permissions.location);
 
-  function emitPositionFix(fix: PositionFix) {
+  function emitPositionFix(fix: PositionFix): void {
     lastFix = fix;
     if (isPermitted()) fixListeners.emit(fix);
   }
 
-  function emitCurrentFix() {
+  function emitCurrentFix(): void {
     const { position } = store.getState();
     if (!position) return;
     const { compassHeading, ...reading } = position;

@@ -17,7 +17,7 @@ export function createSimulatedNetwork(
     });
   }
 
-  function requireSignal() {
+  function requireSignal(): void {
     if (!store.getState().hasSignal) throw new TypeError('Network request failed: no signal');
   }
 
@@ -42,13 +42,13 @@ export function createSimulatedNetwork(
         if (!hasSignal) void Promise.resolve(ABNORMAL_CLOSURE_CODE).then(closeWithCode);
       });
 
-      function close() {
+      function close(): void {
         isClosed = true;
         unsubscribe();
         socket?.close();
       }
 
-      function closeWithCode(code: number) {
+      function closeWithCode(code: number): void {
         if (isClosed) return;
         close();
         handlers.onClose(code);

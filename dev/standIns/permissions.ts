@@ -12,7 +12,8 @@ export function createPermissionService<Name extends keyof SimulatedPermissions>
   store: PhoneStateStore,
   name: Name,
 ): PermissionService<SimulatedPermissions[Name]> {
-  const getPermission = async () => store.getState().permissions[name];
+  const getPermission = async (): Promise<SimulatedPermissions[Name]> =>
+    store.getState().permissions[name];
   return {
     getPermission,
     requestPermission() {

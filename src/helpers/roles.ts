@@ -1,4 +1,4 @@
-import type { Role } from '../services/api/types';
+import type { ResponseRole, Role } from '../services/api/types';
 
 /** HQ and SC see the Live board and every incident of the event. */
 export function isControlRole(role: Role): boolean {
@@ -6,7 +6,7 @@ export function isControlRole(role: Role): boolean {
 }
 
 /** Medical and Recovery receive assignments and acknowledge them. */
-export function isResponseRole(role: Role): role is 'MED' | 'REC' {
+export function isResponseRole(role: Role): role is ResponseRole {
   return role === 'MED' || role === 'REC';
 }
 

@@ -20,7 +20,7 @@ export function createRecordStorage<StoredRecord extends RecordKey>(
   storage: KeyValueStorage,
   namespace: string,
 ): RecordStorage<StoredRecord> {
-  const formatKey = ({ userId, id }: RecordKey) => `${namespace}/${userId}/${id}`;
+  const formatKey = ({ userId, id }: RecordKey): string => `${namespace}/${userId}/${id}`;
 
   async function listKeys(): Promise<RecordKey[]> {
     return (await storage.getAllKeys()).flatMap((storageKey) => {

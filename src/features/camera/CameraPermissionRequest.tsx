@@ -12,7 +12,7 @@ export function CameraPermissionRequest({ onClose }: Props): ReactElement {
   const { device, permissions } = useServices();
   const { camera } = usePermissions();
 
-  async function showSystemPrompt() {
+  async function showSystemPrompt(): Promise<void> {
     await permissions.request('camera');
     // After a first refusal on Android the state stays `undetermined`.
     if (permissions.store.getState().camera === 'undetermined') onClose();

@@ -18,7 +18,7 @@ type Props = {
 export function PhotoReview({ temporaryUri, target, onRetake, onClose }: Props): ReactElement {
   const attachPhoto = useAttachPhoto(target);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = () => setIsConfirmingClose(true);
+  const requestClose = (): void => setIsConfirmingClose(true);
   useBackButton(requestClose);
 
   return (

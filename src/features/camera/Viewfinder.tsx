@@ -22,13 +22,13 @@ export function Viewfinder({ onCapture, onClose }: Props): ReactElement {
   });
   const isBusy = status === 'starting' || capture.isPending;
 
-  function takePhoto() {
+  function takePhoto(): void {
     alertPlayer.confirmTap();
     if (cameraRef.current) capture.mutate(cameraRef.current);
   }
 
   if (status === 'failed') {
-    const restartCamera = () => setStatus('starting');
+    const restartCamera = (): void => setStatus('starting');
     return (
       <CameraLayout
         title={TITLE}

@@ -10,6 +10,7 @@ import { useReportDrafts } from '../../hooks/reports/useReportDrafts';
 import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useUser } from '../../hooks/session/useSession';
 import { useServerNow } from '../../hooks/useServerNow';
+import type { ReportDraft } from '../../services/reportDrafts/types';
 import { spacing } from '../../theme';
 import {
   findLatestReport,
@@ -20,6 +21,7 @@ import {
   getUnsentNotice,
   isFirstAttemptRunning,
   SENDING_NOTICE,
+  type Notice,
 } from './deliveryNotices';
 
 /** A report that takes longer than this is shown as unsent, without waiting for the timeout. */
@@ -76,14 +78,14 @@ export function DeliveryBanners({ stageId }: Props): ReactElement | null {
   );
 }
 
-function useUnfinishedDraft() {
+function useUnfinishedDraft(): ReportDraft | undefined {
   const eventId = useOpenEvent().id;
   const draft = useReportDrafts().find((candidate) => candidate.eventId === eventId);
   // The draft of a form that covers this screen is in progress, not abandoned.
   return useIsScreenFocused() ? draft : undefined;
 }
 
-function useReceipt(stageId: string | undefined) {
+function useReceipt(stageId: string | undefined): { incidentId: string; notice: Notice } | null {
   const incident = findLatestReport(useIncidents(stageId).data ?? [], useUser().id, stageId);
   const hasPendingPhoto = usePendingPhoto(incident?.id) !== null;
   const nowMs = useServerNow();

@@ -18,12 +18,12 @@ export function DraftPhotoButton({ draft, style }: Props): ReactElement | null {
   const isCameraDenied = usePermissions().camera === 'denied';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openCamera() {
+  function openCamera(): void {
     setIsSheetVisible(false);
     navigation.navigate('Camera', { draftId: draft.id });
   }
 
-  function removePhoto() {
+  function removePhoto(): void {
     setIsSheetVisible(false);
     reportDrafts.setPhoto(draft.id, null);
   }

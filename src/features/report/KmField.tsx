@@ -17,7 +17,7 @@ type Props = {
 };
 
 export function KmField({ stageLengthM, ...fieldProps }: Props): ReactElement {
-  const validateKm = (typedKm: string) =>
+  const validateKm = (typedKm: string): true | string =>
     typedKm.trim() === '' ||
     parseTypedKm(typedKm, stageLengthM) !== null ||
     `Type a km from 0 to ${formatKm(stageLengthM)}, or leave it empty.`;

@@ -21,13 +21,13 @@ export function QueueList({ sections }: Props): ReactElement {
     onSuccess: () => setItemToDiscard(null),
   });
 
-  function retryItem(item: QueueItem) {
+  function retryItem(item: QueueItem): void {
     reportQueue.requeue(({ id }) => id === item.id);
     // An unreadable item has no entry to requeue. A flush reads it again.
     reportQueue.flush();
   }
 
-  function requestDiscard(item: QueueItem) {
+  function requestDiscard(item: QueueItem): void {
     discard.reset();
     setItemToDiscard(item);
   }

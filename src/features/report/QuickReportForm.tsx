@@ -27,12 +27,12 @@ export function QuickReportForm({ draft, alertRadiusM, onClose }: Props): ReactE
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   useBackButton(requestClose, useIsScreenFocused());
 
-  function discardDraft() {
+  function discardDraft(): void {
     reportDrafts.discard(draft.id);
     onClose();
   }
 
-  function requestClose() {
+  function requestClose(): void {
     Keyboard.dismiss();
     if (hasUserInput(draft)) setIsConfirmingDiscard(true);
     else discardDraft();

@@ -14,7 +14,7 @@ export function useAttachPhoto(
   const { device, openEvent, queryClient, reportDrafts, reportQueue } = useServices();
   const event = useOpenEvent();
 
-  async function queuePhoto(incidentId: string, fileName: string) {
+  async function queuePhoto(incidentId: string, fileName: string): Promise<void> {
     const { incidents, stages } = openEvent.store.getState();
     const incident =
       incidents?.find(({ id }) => id === incidentId) ??

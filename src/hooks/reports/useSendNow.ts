@@ -15,7 +15,7 @@ export function useSendNow(): { sendNow: () => void; isPending: boolean } {
     return () => clearTimeout(timer);
   }, [isPending]);
 
-  function sendNow() {
+  function sendNow(): void {
     setIsPending(true);
     reportQueue.restartUploads(['report']);
   }

@@ -25,34 +25,35 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
   const recordStorage = createRecordStorage<ReportDraft>(storage, 'report-draft');
   const store = createStore<DraftsState>(() => ({ drafts: [], lastSentId: null }));
 
-  const findDraft = (draftId: string) => store.getState().drafts.find(({ id }) => id === draftId);
+  const findDraft = (draftId: string): ReportDraft | undefined =>
+    store.getState().drafts.find(({ id }) => id === draftId);
 
-  function evictDraft(draftId: string) {
+  function evictDraft(draftId: string): void {
     store.setState(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) }));
   }
 
-  function saveDraft(draft: ReportDraft) {
+  function saveDraft(draft: ReportDraft): void {
     store.setState(({ drafts }) => ({
       drafts: [...drafts.filter(({ id }) => id !== draft.id), draft],
     }));
     recordStorage.write(draft).catch(logStorageError);
   }
 
-  function updateDraft(draftId: string, changes: Partial<ReportDraft>) {
+  function updateDraft(draftId: string, changes: Partial<ReportDraft>): void {
     const draft = findDraft(draftId);
     if (draft) saveDraft({ ...draft, ...changes });
   }
 
-  function deletePhoto(draft: ReportDraft | undefined) {
+  function deletePhoto(draft: ReportDraft | undefined): void {
     if (draft?.photoFileName) photoStorage.deletePhoto(draft.photoFileName).catch(logStorageError);
   }
 
   /** The stored draft is the only durable copy while the queue holds the report in memory alone. */
-  function removeWhenRedundant(draft: ReportDraft) {
+  function removeWhenRedundant(draft: ReportDraft): void {
     const unsubscribe = reportQueue.store.subscribe(removeIfRedundant);
     removeIfRedundant();
 
-    function removeIfRedundant() {
+    function removeIfRedundant(): void {
       const { entries, unstoredIds } = reportQueue.store.getState();
       if (unstoredIds.includes(draft.id) && entries.some(({ id }) => id === draft.id)) return;
       unsubscribe();
@@ -60,12 +61,12 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
     }
   }
 
-  function isStageTracked(stageId: string) {
+  function isStageTracked(stageId: string): boolean {
     const tracker = trackerStore.getState();
     return tracker.stageId === stageId && tracker.status !== 'stopped';
   }
 
-  function waitForFix({ id, stageId }: ReportDraft) {
+  function waitForFix({ id, stageId }: ReportDraft): void {
     const deadlineMs = Date.now() + FIX_TIMEOUT_MS;
     const timer = setTimeout(stopWaiting, FIX_TIMEOUT_MS);
     const unsubscribe = trackerStore.subscribe(({ position: trackedPosition }) => {
@@ -78,7 +79,7 @@ export function createReportDrafts(dependencies: Dependencies): ReportDrafts {
       if (isCurrentPosition(trackedPosition, nowMs)) stopWaiting();
     });
 
-    function stopWaiting() {
+    function stopWaiting(): void {
       clearTimeout(timer);
       unsubscribe();
       updateDraft(id, { isAwaitingFix: false });

@@ -27,7 +27,7 @@ export function createEntryStore(storage: KeyValueStorage): EntryStore {
   // Memory is newer than storage for these ids, so a slow load cannot bring an entry back.
   const knownIds = new Set<string>();
 
-  function setStored(id: string, isStored: boolean) {
+  function setStored(id: string, isStored: boolean): void {
     const { unstoredIds } = store.getState();
     if (unstoredIds.includes(id) !== isStored) return;
     store.setState({

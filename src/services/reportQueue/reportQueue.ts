@@ -48,12 +48,15 @@ export function createReportQueue(dependencies: Dependencies): ReportQueue {
     attemptUpload,
   });
 
-  function getOwnEntries() {
+  function getOwnEntries(): QueueEntry[] {
     const { user } = sessionStore.getState();
     return store.getState().entries.filter(({ userId }) => userId === user?.id);
   }
 
-  async function attemptUpload(entry: QueueEntry, signal: AbortSignal) {
+  async function attemptUpload(
+    entry: QueueEntry,
+    signal: AbortSignal,
+  ): Promise<{ shouldRetry: boolean }> {
     const { token } = sessionStore.getState();
     if (!token) return { shouldRetry: true };
     const result = await upload(entry, { token, signal });
@@ -68,7 +71,7 @@ export function createReportQueue(dependencies: Dependencies): ReportQueue {
     return { shouldRetry: result.outcome === 'retry' };
   }
 
-  function completeUpload(entry: QueueEntry, incident: Incident) {
+  function completeUpload(entry: QueueEntry, incident: Incident): void {
     onDelivered(incident);
     if (entry.kind === 'report' && entry.photoFileName && !incident.photoKey) {
       // The photo takes over the report's key in one write, so a kill cannot separate them.
@@ -80,12 +83,15 @@ export function createReportQueue(dependencies: Dependencies): ReportQueue {
     }
   }
 
-  async function deleteStored(key: RecordKey, photoFileName: string | null | undefined) {
+  async function deleteStored(
+    key: RecordKey,
+    photoFileName: string | null | undefined,
+  ): Promise<void> {
     await entryStore.removeStored(key);
     if (photoFileName) await photoStorage.deletePhoto(photoFileName).catch(logStorageError);
   }
 
-  async function discard(key: RecordKey) {
+  async function discard(key: RecordKey): Promise<void> {
     const entry = store.getState().entries.find(({ id }) => id === key.id);
     // The entry may have been requeued while its confirmation was on screen.
     if (entry && !entry.failure) return;
@@ -93,12 +99,12 @@ export function createReportQueue(dependencies: Dependencies): ReportQueue {
     entryStore.evict(key.id);
   }
 
-  async function load() {
+  async function load(): Promise<void> {
     await entryStore.load();
     scheduler.flush();
   }
 
-  function flush() {
+  function flush(): void {
     const { loadStatus, unreadableKeys } = store.getState();
     // A read can fail for a while only, for example before the phone's first unlock.
     if (loadStatus === 'failed' || unreadableKeys.length > 0) void load();

@@ -35,7 +35,7 @@ export function createUploadScheduler({
   const uploads = new Map<string, { kind: QueueEntry['kind']; controller: AbortController }>();
   const retries = new Map<string, { dueAtMs: number; timer: ReturnType<typeof setTimeout> }>();
 
-  function startWaitingUploads() {
+  function startWaitingUploads(): void {
     const waitingEntries = getUploadableEntries().filter(
       ({ id }) => !uploads.has(id) && !retries.has(id),
     );
@@ -46,7 +46,7 @@ export function createUploadScheduler({
     if (photo && uploads.size === 0) void runUpload(photo);
   }
 
-  async function runUpload(entry: QueueEntry) {
+  async function runUpload(entry: QueueEntry): Promise<void> {
     const controller = new AbortController();
     uploads.set(entry.id, { kind: entry.kind, controller });
     const { shouldRetry } = await attemptUpload(entry, controller.signal);
@@ -57,18 +57,18 @@ export function createUploadScheduler({
     startWaitingUploads();
   }
 
-  function scheduleRetry({ id, attemptCount }: QueueEntry) {
+  function scheduleRetry({ id, attemptCount }: QueueEntry): void {
     const delayMs = RETRY_DELAYS_MS[attemptCount] ?? MAX_RETRY_DELAY_MS;
     const timer = setTimeout(() => endBackoff([id]), delayMs);
     retries.set(id, { dueAtMs: Date.now() + delayMs, timer });
   }
 
-  function cancelRetry(id: string) {
+  function cancelRetry(id: string): void {
     clearTimeout(retries.get(id)?.timer);
     retries.delete(id);
   }
 
-  function endBackoff(ids: string[]) {
+  function endBackoff(ids: string[]): void {
     ids.forEach(cancelRetry);
     startWaitingUploads();
   }
