@@ -75,7 +75,6 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
     sockets,
     getOpenSocket,
     setSignal: (hasSignal: boolean) => store.setState({ hasSignal }),
-    setPermissions: (changes: Partial<SimulatedPermissions>) => setPermissions(store, changes),
   };
 }
 

@@ -14,7 +14,7 @@ export type FakeRequest = {
  * Returns a Response, a value to send as JSON, or undefined for 204. A handler that throws is a
  * network failure, and one that never settles is a request that hangs until it is aborted.
  */
-export type RouteHandler = (request: FakeRequest) => unknown;
+type RouteHandler = (request: FakeRequest) => unknown;
 
 export function buildJsonResponse(body: unknown, status = 200) {
   return new Response(JSON.stringify(body), {

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { CameraViewProps, DatePickerProps, RouteMapProps } from '../../src/services/device';
 
-export const CAPTURED_PHOTO_URI = 'file:///cache/capture.jpg';
+const CAPTURED_PHOTO_URI = 'file:///cache/capture.jpg';
 
 /** Renders each pin as a button with the pin's accessibility label. */
 export function FakeMapView({ pins = [], onPinPress }: RouteMapProps) {

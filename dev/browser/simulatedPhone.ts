@@ -29,7 +29,7 @@ export type PhoneOutput = {
   message?: AlertMessage;
 };
 
-export type PhoneActivity = {
+type PhoneActivity = {
   isLocked: boolean;
   outputs: PhoneOutput[];
 };

@@ -4,7 +4,7 @@ import type { LocationService } from '../../src/services/device';
 import { createPermissionService } from './permissions';
 import type { PhoneStateStore } from './phoneState';
 
-export type SimulatedLocation = LocationService & {
+type SimulatedLocation = LocationService & {
   emitPositionFix: (fix: PositionFix) => void;
   /** Emits the position in the phone state, if there is one, with the current time. */
   emitCurrentFix: () => void;

@@ -1,16 +1,17 @@
+import type { Unsubscribe } from '../../src/lib/listeners';
 import type { DeviceServices } from '../../src/services/device';
 import type { PhoneStateStore } from './phoneState';
 
-export type Transport = Pick<DeviceServices, 'fetch' | 'createSocket'>;
+type Transport = Pick<DeviceServices, 'fetch' | 'createSocket'>;
 
-export const ABNORMAL_CLOSURE_CODE = 1006;
+const ABNORMAL_CLOSURE_CODE = 1006;
 
 /** Wraps `transport` so that `hasSignal` cuts requests, sockets and the monitor together. */
 export function createSimulatedNetwork(
   store: PhoneStateStore,
   transport: Transport,
 ): Transport & Pick<DeviceServices, 'network'> {
-  function subscribe(listener: (hasSignal: boolean) => void) {
+  function subscribe(listener: (hasSignal: boolean) => void): Unsubscribe {
     listener(store.getState().hasSignal);
     return store.subscribe((state, previousState) => {
       if (state.hasSignal !== previousState.hasSignal) listener(state.hasSignal);

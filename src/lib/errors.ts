@@ -5,7 +5,7 @@ import type { ErrorBody, ErrorCode } from '../services/api/types';
  * - `server`: a 5xx, or a response that did not come from the API (a proxy or captive portal).
  * - `rejected`: a 4xx with the API's error body. Only this kind is a refusal by the API itself.
  */
-export type ApiErrorKind = 'network' | 'timeout' | 'server' | 'rejected';
+type ApiErrorKind = 'network' | 'timeout' | 'server' | 'rejected';
 
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../lib/listeners';
 import type { NetworkMonitor } from './device';
 
-export type AppStatusState = { hasSignal: boolean; isForeground: boolean };
+type AppStatusState = { hasSignal: boolean; isForeground: boolean };
 
 export type AppStatus = {
   store: StoreApi<AppStatusState>;

@@ -5,7 +5,7 @@ const FORMAT_VERSION = 1;
 
 export type RecordKey = { userId: string; id: string };
 
-export type RecordStorage<StoredRecord> = {
+type RecordStorage<StoredRecord> = {
   /** Rejects only when the keys cannot be listed. An unreadable value stays in storage. */
   readAll: () => Promise<{ records: StoredRecord[]; unreadableKeys: RecordKey[] }>;
   write: (record: StoredRecord) => Promise<void>;

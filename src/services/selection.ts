@@ -1,6 +1,6 @@
 import { createPersistedStore, type KeyValueStorage, type PersistedStore } from './storage';
 
-export type SelectionState = {
+type SelectionState = {
   eventId: string | null;
   stageId: string | null;
   /** The name of an event that the user was removed from, until the notice is dismissed. */

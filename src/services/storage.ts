@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
-  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'
+  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiRemove'
 >;
 
 export type PersistedStore<State> = { store: StoreApi<State>; restore: () => Promise<void> };

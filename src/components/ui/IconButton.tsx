@@ -22,7 +22,6 @@ type Props = {
   variant?: Variant;
   size?: 'standard' | 'gloved';
   color?: string;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -33,20 +32,17 @@ export function IconButton({
   variant = 'plain',
   size = 'standard',
   color = ICON_COLORS[variant],
-  isDisabled,
   style,
 }: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[
         styles.button,
         { width: touchTarget[size], height: touchTarget[size] },
         variant === 'onPanel' && styles.onPanel,
         variant === 'floating' && styles.floating,
-        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -59,5 +55,4 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   onPanel: { backgroundColor: colors.panelRaised },
   floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
-  disabled: { opacity: 0.45 },
 });

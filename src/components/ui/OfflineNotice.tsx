@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatTimeAgo } from '../../helpers/format';
 import { useDeviceNow } from '../../hooks/useDeviceNow';
@@ -12,15 +12,14 @@ type Props = {
   /** The device time of the last successful fetch, such as a query's `dataUpdatedAt`. */
   updatedAtMs: number;
   onRetry?: () => void;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Marks the data below it as cached and gives its age. */
-export function OfflineNotice({ updatedAtMs, onRetry, style }: Props): ReactElement {
+export function OfflineNotice({ updatedAtMs, onRetry }: Props): ReactElement {
   const nowMs = useDeviceNow();
 
   return (
-    <View style={[styles.notice, style]}>
+    <View style={styles.notice}>
       <Icon name="cloud-offline" color={colors.warning} />
       <Text
         variant="label"

@@ -4,7 +4,7 @@ import { colors } from '../../theme';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 
-type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled'> & {
+type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading'> & {
   isSelected: boolean;
   onPress: () => void;
 };

@@ -7,8 +7,6 @@ import { ErrorState } from './ErrorState';
 import { OfflineNotice } from './OfflineNotice';
 import { SkeletonList } from './Skeleton';
 
-const NO_SIGNAL_TEXT = 'No signal. This loads as soon as it returns.';
-
 type Props<Data> = {
   query: UseQueryResult<Data>;
   /** The heading of the error state, such as "Can’t load the stages". */
@@ -27,24 +25,23 @@ export function QueryView<Data>({
   isOffline,
   children,
 }: Props<Data>): ReactElement {
-  const hasFailed = query.isError || query.isPaused;
   const refetchData = useRetry(query);
 
   if (query.data !== undefined) {
     return (
       <>
-        {(hasFailed || isOffline) && (
+        {(query.isError || isOffline) && (
           <OfflineNotice updatedAtMs={query.dataUpdatedAt} onRetry={refetchData} />
         )}
         {children(query.data)}
       </>
     );
   }
-  if (!hasFailed) return <>{skeleton}</>;
+  if (!query.isError) return <>{skeleton}</>;
   return (
     <ErrorState
       title={errorTitle}
-      message={query.isError ? getErrorText(query.error) : NO_SIGNAL_TEXT}
+      message={getErrorText(query.error)}
       isRetrying={query.isFetching}
       onRetry={refetchData}
     />

@@ -22,7 +22,6 @@ export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-ch
   /** Replaces the chevron of a pressable row; pass null for neither. */
   trailing?: ReactNode;
   isTitleBold?: boolean;
-  isDisabled?: boolean;
   onPress?: () => void;
 };
 
@@ -35,7 +34,6 @@ export function Row({
   leading,
   trailing,
   isTitleBold,
-  isDisabled,
   onPress,
   ...accessibilityProps
 }: RowProps): ReactElement {
@@ -56,12 +54,7 @@ export function Row({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      {...accessibilityProps}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.row, isDisabled && styles.disabled]}
-    >
+    <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );
@@ -76,5 +69,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  disabled: { opacity: 0.45 },
 });

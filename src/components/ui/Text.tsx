@@ -14,8 +14,8 @@ const TEXT_COLORS = {
   danger: colors.danger,
 } as const;
 
-export type TextTone = keyof typeof TEXT_COLORS;
-export type TextVariant = keyof typeof typography;
+type TextTone = keyof typeof TEXT_COLORS;
+type TextVariant = keyof typeof typography;
 
 /** Large type scales less than body text, as the platforms' own text styles do. */
 const MAX_FONT_SCALES: Record<TextVariant, number> = {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
 import { Row, type RowProps } from './Row';
 
-type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'isTitleBold' | 'isDisabled'> & {
+type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'isTitleBold'> & {
   value: boolean;
   onValueChange: (value: boolean) => void;
 };

@@ -34,7 +34,7 @@ export { SheetHost } from './SheetHost';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { StageNumberTile } from './StageNumberTile';
 export { getStageStatusChip, StageStatusChip } from './StageStatusChip';
-export { Text, type TextTone, type TextVariant } from './Text';
+export { Text } from './Text';
 export { TextField } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';
 export { ToggleRow } from './ToggleRow';

@@ -43,7 +43,7 @@ TaskManager.defineTask<TaskData>(TASK_NAME, async ({ data }) => {
   await new Promise((resolve) => setTimeout(resolve, TIMER_WINDOW_MS));
 });
 
-export type BackgroundTask = {
+type BackgroundTask = {
   /** Starts the task and resolves to a release function. The last release stops the task. */
   acquire: () => Promise<() => void>;
 };

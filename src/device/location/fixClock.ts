@@ -5,7 +5,7 @@ const FUTURE_TOLERANCE_MS = 2_000;
 /** Bounds how long one fix with a future timestamp makes the following fixes look out of order. */
 const ORDERING_WINDOW_MS = 10_000;
 
-export type FixClock = {
+type FixClock = {
   /** Records that a fix arrived now. Returns false for a repeated or out-of-order fix. */
   recordArrival: (fixTimeMs: number) => boolean;
   /** Returns null when the fix lies in the future, because its age is then unknown. */

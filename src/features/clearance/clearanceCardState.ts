@@ -3,7 +3,7 @@ import { formatAge, joinDetails } from '../../helpers/format';
 import { formatStageCode } from '../../helpers/labels';
 import type { ClearanceRequest, Role, Stage } from '../../services/api/types';
 
-export type ClearanceCardState = {
+type ClearanceCardState = {
   stageId: string;
   variant: 'accent' | 'danger' | 'plain';
   title: string;

@@ -3,9 +3,9 @@ import { CLEARED_STATE_TEXTS } from '../../helpers/clearedStage';
 import { formatAge, joinDetails } from '../../helpers/format';
 import type { Role } from '../../services/api/types';
 
-export type ClearanceAction = 'request' | 'decide' | 'withdraw' | 'acknowledge' | 'closeStage';
+type ClearanceAction = 'request' | 'decide' | 'withdraw' | 'acknowledge' | 'closeStage';
 
-export type ClearanceSummary = {
+type ClearanceSummary = {
   tone: 'panel' | 'success' | 'danger';
   overline: string;
   title: string;
@@ -13,7 +13,7 @@ export type ClearanceSummary = {
   action: ClearanceAction | null;
 };
 
-export type ClearanceSummaryInput = StageClearance & {
+type ClearanceSummaryInput = StageClearance & {
   role: Role;
   /** The cached data is known to be current. */
   isConfirmed: boolean;

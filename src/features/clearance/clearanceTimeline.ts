@@ -9,7 +9,7 @@ import type {
   Stage,
 } from '../../services/api/types';
 
-export type ClearanceTimeline = {
+type ClearanceTimeline = {
   currentSteps: TimelineStep[];
   /** Newest first. */
   earlierRequests: { request: ClearanceRequest; steps: TimelineStep[] }[];

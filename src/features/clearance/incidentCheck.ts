@@ -3,7 +3,7 @@ import { formatCount } from '../../helpers/format';
 import type { Incident } from '../../services/api/types';
 import type { Tone } from '../../theme';
 
-export type IncidentCheck = { icon: IconName; tone: Tone; title: string; subtitle: string };
+type IncidentCheck = { icon: IconName; tone: Tone; title: string; subtitle: string };
 
 /** Describes the incidents of a stage that nothing blocks. Green needs current data. */
 export function getIncidentCheck(incidents: Incident[], isConfirmed: boolean): IncidentCheck {

@@ -4,7 +4,7 @@ import { formatStageCode } from '../../helpers/labels';
 import type { ClearanceRequest, Stage } from '../../services/api/types';
 import type { ConnectionStatus } from '../../services/live/connection';
 
-export type ReleaseBannerState = {
+type ReleaseBannerState = {
   tone: 'success' | 'danger' | 'panel';
   icon: IconName;
   title: string;

@@ -16,7 +16,7 @@ export type CrewItem = { key: string } & (
   | { kind: 'member'; member: Member; isFirst: boolean; isLast: boolean }
 );
 
-export type CrewSections = { invites: Invite[]; members: Member[]; revokedMembers: Member[] };
+type CrewSections = { invites: Invite[]; members: Member[]; revokedMembers: Member[] };
 
 /** Pads each number, so that "Post 2" sorts before "Post 12". */
 function getSortName(member: Member): string {

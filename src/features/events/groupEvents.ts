@@ -1,7 +1,7 @@
 import { getCalendarDate } from '../../helpers/dates';
 import type { MemberEvent } from '../../services/api/types';
 
-export type EventGroups = Record<'today' | 'upcoming' | 'past', MemberEvent[]>;
+type EventGroups = Record<'today' | 'upcoming' | 'past', MemberEvent[]>;
 
 function getGroupName(event: MemberEvent, nowMs: number): keyof EventGroups {
   const today = getCalendarDate(nowMs, event.timezone);

@@ -11,9 +11,9 @@ import { isControlRole, isResponseRole } from '../../helpers/roles';
 import type { Incident, Role, Stage } from '../../services/api/types';
 import type { Tone } from '../../theme';
 
-export type StatusChip = { label: string; tone: Tone };
+type StatusChip = { label: string; tone: Tone };
 
-export type IncidentRowState = {
+type IncidentRowState = {
   title: string;
   subtitle: string;
   chip: StatusChip;

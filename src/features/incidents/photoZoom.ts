@@ -3,7 +3,7 @@ import type { Point, Size } from '../map/mercator';
 import type { TouchSample } from '../map/touchGesture';
 
 /** `offset` moves the centre of the scaled photo away from the centre of its frame. */
-export type PhotoZoom = { scale: number; offset: Point };
+type PhotoZoom = { scale: number; offset: Point };
 
 export const NO_ZOOM: PhotoZoom = { scale: 1, offset: { x: 0, y: 0 } };
 const MAX_SCALE = 5;

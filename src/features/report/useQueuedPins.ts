@@ -16,7 +16,7 @@ function locateReport(payload: ReportPayload, routePoints?: RoutePoint[]): Coord
   return locateDistance(routePoints, distanceFromStartM);
 }
 
-export function toQueuedPins(
+function toQueuedPins(
   entries: QueueEntry[],
   stageId: string,
   routePoints?: RoutePoint[],

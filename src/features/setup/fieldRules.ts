@@ -1,6 +1,6 @@
 type TextRules = { validate: (text: string) => true | string };
 
-export type IntegerLimits = { minimum: number; maximum: number };
+type IntegerLimits = { minimum: number; maximum: number };
 
 export function buildRequiredRules(errorText: string): TextRules {
   return { validate: (text) => text.trim() !== '' || errorText };

@@ -23,7 +23,7 @@ const CAUSE_TEXTS: Record<string, string> = {
   crosses_antimeridian: 'The route crosses the 180th meridian, where Stagewatch can’t map it.',
 };
 
-export type GpxNotice = { title: string; message: string };
+type GpxNotice = { title: string; message: string };
 
 /** `canRetry` is true when the same file could succeed on another attempt. */
 export function describeGpxError(error: Error): GpxNotice & { canRetry: boolean } {

@@ -6,7 +6,7 @@ export const UNKNOWN_VALUE = '–';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-export type ReadoutState = {
+type ReadoutState = {
   /** The current km, such as "5.1". Without one, `headline` and `detail` say why. */
   km: string | null;
   headline: string | null;

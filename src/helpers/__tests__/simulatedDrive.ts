@@ -6,7 +6,7 @@ import { locateDistance, measureDistance, offsetCoordinate } from '../geometry';
 
 const ORIGIN = { lat: 50.5, lng: 6.05 };
 
-export type PlanePoint = [eastM: number, northM: number];
+type PlanePoint = [eastM: number, northM: number];
 
 export function createCoordinate([eastM, northM]: PlanePoint): Coordinate {
   return offsetCoordinate(ORIGIN, eastM, northM);
@@ -61,7 +61,7 @@ export function listDistances(startM: number, endM: number, speedMps = 20): numb
   return Array.from({ length }, (_, index) => startM + index * stepM);
 }
 
-export type DriveOptions = {
+type DriveOptions = {
   seed?: number;
   /** The standard deviation on each axis. */
   noiseM?: number;

@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { unwrap } from '../../services/api/client';
 import type { Incident, ResponseRole } from '../../services/api/types';
 
-export type IncidentCommand =
+type IncidentCommand =
   { action: 'mark-seen' | 'ack' | 'resolve' | 'reopen' } | { action: 'assign'; role: ResponseRole };
 
 /** Changes an incident on the server. Nothing changes on screen before the server confirms it. */

@@ -1,7 +1,7 @@
 import { useServices } from '../../context/ServicesContext';
 import { useReportQueue } from './useReportQueue';
 
-export type PendingPhoto = { uri: string; isFailed: boolean };
+type PendingPhoto = { uri: string; isFailed: boolean };
 
 /** The user's photo of an incident, for as long as the server does not have it. */
 export function usePendingPhoto(incidentId: string | undefined): PendingPhoto | null {

@@ -9,7 +9,7 @@ import { useStages } from './useStages';
 export type StageTarget = { kind: 'add' } | { kind: 'edit' | 'anotherRun'; stage: Stage };
 
 /** Without `route`, the stage keeps or copies the route of the target's stage. */
-export type StageInput = StageCopy & { route?: RouteUpload };
+type StageInput = StageCopy & { route?: RouteUpload };
 
 function isSameUpload(first?: RouteUpload, second?: RouteUpload): boolean {
   return (

@@ -7,7 +7,7 @@ import type { Selection } from '../selection';
 import type { Queries, QueryDefinition } from './queries';
 
 /** The cached data of the open event. A list is null until it has loaded once. */
-export type OpenEventState = {
+type OpenEventState = {
   event: MemberEvent | null;
   stages: Stage[] | null;
   openedStage: Stage | null;

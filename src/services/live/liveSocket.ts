@@ -11,7 +11,7 @@ const UNAUTHENTICATED_CLOSE_CODE = 4401;
 const NOT_MEMBER_CLOSE_CODE = 4403;
 const ROLE_CHANGED_CLOSE_CODE = 4409;
 
-export type SocketRefusal = 'unauthenticated' | 'notMember';
+type SocketRefusal = 'unauthenticated' | 'notMember';
 
 export type LiveSocketOptions = {
   createSocket: SocketFactory;
@@ -24,7 +24,7 @@ export type LiveSocketOptions = {
   onRefusal: (refusal: SocketRefusal) => void;
 };
 
-export type LiveSocket = { reconnect: () => void; close: () => void };
+type LiveSocket = { reconnect: () => void; close: () => void };
 
 /** Keeps one socket open, with backoff between attempts and a timeout on silence. */
 export function openLiveSocket(options: LiveSocketOptions): LiveSocket {

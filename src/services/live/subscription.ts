@@ -11,7 +11,7 @@ export const POLL_INTERVAL_MS = 15_000;
  */
 export type SubscriptionState = 'current' | 'catchingUp' | 'failed';
 
-export type SubscriptionOptions = Omit<LiveSocketOptions, 'onDisconnect'> & {
+type SubscriptionOptions = Omit<LiveSocketOptions, 'onDisconnect'> & {
   /** Fetches everything that the socket reports on. A later refetch aborts `signal`. */
   refetch: (signal: AbortSignal) => Promise<void>;
   onStateChange: (state: SubscriptionState) => void;

@@ -39,7 +39,7 @@ export type ReportDraft = RecordKey &
 /** Covers every account that has used this phone: filter by `userId`. */
 export type DraftsState = { drafts: ReportDraft[]; lastSentId: string | null };
 
-export type NewDraft = ReportContext &
+type NewDraft = ReportContext &
   Pick<ReportDraft, 'userId' | 'isRadioCall'> & {
     stage: Pick<Stage, 'id' | 'lengthM' | 'routeVersion'>;
   };

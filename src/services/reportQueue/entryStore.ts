@@ -4,7 +4,7 @@ import { createRecordStorage, type RecordKey } from '../recordStorage';
 import type { KeyValueStorage } from '../storage';
 import type { QueueEntry, QueueState } from './types';
 
-export type EntryStore = {
+type EntryStore = {
   store: StoreApi<QueueState>;
   /** Never rejects: a failure shows as `loadStatus`. */
   load: () => Promise<void>;

@@ -48,7 +48,7 @@ export type QueueState = {
   unreadableKeys: RecordKey[];
 };
 
-export type NewReport = ReportContext & Pick<QueuedReport, 'userId' | 'payload' | 'photoFileName'>;
+type NewReport = ReportContext & Pick<QueuedReport, 'userId' | 'payload' | 'photoFileName'>;
 
 export type ReportQueue = {
   store: StoreApi<QueueState>;

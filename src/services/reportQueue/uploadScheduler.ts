@@ -10,7 +10,7 @@ type Dependencies = {
   attemptUpload: (entry: QueueEntry, signal: AbortSignal) => Promise<{ shouldRetry: boolean }>;
 };
 
-export type UploadScheduler = {
+type UploadScheduler = {
   flush: () => void;
   abortUploads: (kinds: QueueEntry['kind'][]) => void;
   retryOverdue: () => void;

@@ -7,7 +7,7 @@ import type { QueuedPhoto, QueuedReport, QueueEntry, UploadFailure } from './typ
 /** Request Timeout and Too Many Requests: the same request can succeed later. */
 const RETRYABLE_STATUSES = [408, 429];
 
-export type UploadResult =
+type UploadResult =
   | { outcome: 'delivered'; incident: Incident }
   | { outcome: 'failed'; failure: UploadFailure }
   | { outcome: 'retry' };

@@ -2,7 +2,7 @@ import { createPersistedStore, type KeyValueStorage } from '../storage';
 
 const SUPPRESSION_DURATION_MS = 10 * 60_000;
 
-export type AlertHistory = {
+type AlertHistory = {
   /** Records an alert and returns true, unless this user had one for the incident recently. */
   claimAlert: (userId: string, incidentId: string) => boolean;
 };

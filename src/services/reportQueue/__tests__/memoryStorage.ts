@@ -21,7 +21,6 @@ export function createMemoryStorage(latencyMs = 0) {
       getItem: (key) => run('getItem', () => items.get(key) ?? null),
       setItem: (key, value) => run('setItem', () => void items.set(key, value)),
       removeItem: (key) => run('removeItem', () => void items.delete(key)),
-      multiGet: (keys) => run('getItem', () => keys.map((key) => [key, items.get(key) ?? null])),
       multiRemove: (keys) => run('removeItem', () => keys.forEach((key) => items.delete(key))),
     };
     return { storage, disconnect: () => void (isConnected = false) };
