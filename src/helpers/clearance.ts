@@ -1,4 +1,5 @@
 import type { ClearanceRequest, Stage } from '../services/api/types';
+import { formatAge, joinDetails } from './format';
 
 export type StageClearance = {
   /** The stage's status decides `cleared`: a released request outlives a later status change. */
@@ -34,4 +35,13 @@ export const REJECTION_LABELS: Record<NonNullable<ClearanceRequest['rejectionRea
 
 export function formatQuote(text: string | null): string | undefined {
   return text ? `“${text}”` : undefined;
+}
+
+/** "Waiting for HQ · 4 min" */
+export function formatWait(
+  subject: string,
+  since: string | null | undefined,
+  nowMs: number,
+): string {
+  return joinDetails(`Waiting for ${subject}`, since && formatAge(nowMs - Date.parse(since)));
 }

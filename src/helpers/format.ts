@@ -12,6 +12,11 @@ export function formatLength(lengthM: number): string {
   return `${formatKm(lengthM)} km`;
 }
 
+/** "250 m" or "1.2 km" */
+export function formatDistance(distanceM: number): string {
+  return distanceM < 1000 ? `${distanceM} m` : formatLength(distanceM);
+}
+
 /** "km 6.8", or "km unknown" for an incident without a position. */
 export function formatKmPosition(distanceM: number | null): string {
   return distanceM === null ? 'km unknown' : `km ${formatKm(distanceM)}`;

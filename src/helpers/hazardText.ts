@@ -1,5 +1,5 @@
 import type { Incident } from '../services/api/types';
-import { formatKmPosition, formatLength, joinDetails } from './format';
+import { formatDistance, formatKmPosition, joinDetails } from './format';
 import { INCIDENT_TYPE_LABELS, SEVERITY_LABELS } from './labels';
 import type { HazardAhead } from './proximity';
 
@@ -13,8 +13,7 @@ export function formatHazardName({ type }: Incident): string {
 /** "Crash in 250 m" */
 export function formatHazardTitle({ incident, distanceM }: HazardAhead): string {
   const roundedM = Math.max(Math.round(distanceM / COUNTDOWN_STEP_M), 1) * COUNTDOWN_STEP_M;
-  const distance = roundedM < 1000 ? `${roundedM} m` : formatLength(roundedM);
-  return `${formatHazardName(incident)} in ${distance}`;
+  return `${formatHazardName(incident)} in ${formatDistance(roundedM)}`;
 }
 
 /** "Critical · km 6.8 · reported by 00" */

@@ -1,13 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useClockTime } from './useClockTime';
 
-const TICK_INTERVAL_MS = 10_000;
+const DEVICE_CLOCK = { getNowMs: () => Date.now() };
 
-/** The device's time in epoch milliseconds, for the age of cached data. It advances every 10 s. */
+/** The device's time in epoch milliseconds, for the age of cached data. */
 export function useDeviceNow(): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return nowMs;
+  return useClockTime(DEVICE_CLOCK);
 }

@@ -1,7 +1,6 @@
+import { isOfflineStatus } from '../services/live/connection';
 import { useConnectionStatus } from './useConnectionStatus';
 
-/** True once the server is known to be out of reach. A brief reconnection does not count. */
 export function useIsOffline(): boolean {
-  const status = useConnectionStatus();
-  return status === 'noSignal' || status === 'unreachable';
+  return isOfflineStatus(useConnectionStatus());
 }

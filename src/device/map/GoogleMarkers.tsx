@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 
@@ -9,6 +9,7 @@ import { toCoordinate, type Size } from '../../features/map/mercator';
 import { useMapMarkers } from '../../features/map/useMapMarkers';
 import { USER_MARKER_LABEL, UserMarker } from '../../features/map/UserMarker';
 import { isPointInView, type Viewport } from '../../features/map/viewport';
+import { useTimeout } from '../../hooks/useTimeout';
 import type { RouteMapProps } from '../../services/device';
 import { toLatLng } from './latLng';
 
@@ -61,10 +62,7 @@ export function GoogleMarkers(props: Props): ReactElement {
 /** Stops tracking its content once drawn: a tracked marker is redrawn on every frame. */
 function BitmapMarker({ size, children, ...props }: MapMarkerProps & { size: Size }): ReactElement {
   const [isTracking, setIsTracking] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsTracking(false), BITMAP_CAPTURE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimeout(() => setIsTracking(false), BITMAP_CAPTURE_MS);
 
   return (
     <Marker {...props} anchor={CENTER_ANCHOR} tracksViewChanges={isTracking}>

@@ -1,7 +1,8 @@
-import { type ComponentProps, type ReactElement, useEffect, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { Banner, Button } from '../../components/ui';
 import { useAcknowledgeRelease } from '../../hooks/clearance/useClearanceActions';
+import { useTimeout } from '../../hooks/useTimeout';
 import { getErrorText } from '../../lib/errorText';
 
 /** The button appears unprompted, so a tap in this time was meant for what was there before. */
@@ -13,10 +14,7 @@ export function AcknowledgeAction({ requestId, variant }: Props): ReactElement {
   const { error, isPending, mutate } = useAcknowledgeRelease(requestId);
   const [isEnabled, setIsEnabled] = useState(false);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
 
   return (
     <>

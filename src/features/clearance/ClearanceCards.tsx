@@ -5,14 +5,14 @@ import { IconTile, Row, RowGroup } from '../../components/ui';
 import { useClearance } from '../../hooks/clearance/useClearance';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useStages } from '../../hooks/stages/useStages';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsConnected } from '../../hooks/useIsConnected';
 import { useServerNow } from '../../hooks/useServerNow';
 import { getClearanceCardState } from './clearanceCardState';
 
 export function ClearanceCards(): ReactElement {
   const navigation = useNavigation();
   const { role } = useOpenEvent();
-  const isConfirmed = useConnectionStatus() === 'connected';
+  const isConfirmed = useIsConnected();
   const nowMs = useServerNow();
   const stages = useStages().data ?? [];
   const requests = useClearance().data?.requests ?? [];

@@ -6,7 +6,7 @@ import { formatCount } from '../../helpers/format';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
 import { useIncidentPolling } from '../../hooks/incidents/useIncidentPolling';
 import { useStageIncidents } from '../../hooks/incidents/useStageIncidents';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsConnected } from '../../hooks/useIsConnected';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { Stage } from '../../services/api/types';
 import { IncidentRow } from '../incidents/IncidentRow';
@@ -20,7 +20,7 @@ export function ClearanceIncidents({ stage }: Props): ReactElement {
   const navigation = useNavigation();
   const { role } = useOpenEvent();
   const nowMs = useServerNow();
-  const isConnected = useConnectionStatus() === 'connected';
+  const isConnected = useIsConnected();
   const { data: incidents = [], isPending, isSuccess } = useStageIncidents(stage.id);
   useIncidentPolling(stage);
 

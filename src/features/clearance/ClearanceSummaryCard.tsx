@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components/ui';
 import type { StageClearance } from '../../helpers/clearance';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsConnected } from '../../hooks/useIsConnected';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { Stage } from '../../services/api/types';
 import { colors, spacing } from '../../theme';
@@ -18,7 +18,7 @@ type Props = { stage: Stage; stageClearance: StageClearance };
 
 export function ClearanceSummaryCard({ stage, stageClearance }: Props): ReactElement {
   const { role } = useOpenEvent();
-  const isConfirmed = useConnectionStatus() === 'connected';
+  const isConfirmed = useIsConnected();
   const nowMs = useServerNow();
   const summary = getClearanceSummary({ ...stageClearance, role, isConfirmed, nowMs });
   const { tone, action } = summary;

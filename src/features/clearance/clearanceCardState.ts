@@ -1,5 +1,4 @@
-import { getStageClearance } from '../../helpers/clearance';
-import { formatAge, joinDetails } from '../../helpers/format';
+import { formatWait, getStageClearance } from '../../helpers/clearance';
 import { formatStageCode } from '../../helpers/labels';
 import type { ClearanceRequest, Role, Stage } from '../../services/api/types';
 
@@ -42,14 +41,11 @@ export function getClearanceCardState(input: ClearanceCardInput): ClearanceCardS
   }
 
   const isNextActor = role === NEXT_STEPS[phase].role;
-  const waitMs = nowMs - Date.parse(latestRequest.approvedAt ?? latestRequest.requestedAt);
+  const waitingSince = latestRequest.approvedAt ?? latestRequest.requestedAt;
   return {
     stageId,
     variant: isNextActor ? 'accent' : 'plain',
     title: `${code} release ${phase}`,
-    subtitle: joinDetails(
-      `Waiting for ${isNextActor ? 'you' : NEXT_STEPS[phase].name}`,
-      formatAge(waitMs),
-    ),
+    subtitle: formatWait(isNextActor ? 'you' : NEXT_STEPS[phase].name, waitingSince, nowMs),
   };
 }

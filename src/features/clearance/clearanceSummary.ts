@@ -1,6 +1,10 @@
-import { formatQuote, REJECTION_LABELS, type StageClearance } from '../../helpers/clearance';
+import {
+  formatQuote,
+  formatWait,
+  REJECTION_LABELS,
+  type StageClearance,
+} from '../../helpers/clearance';
 import { CLEARED_STATE_TEXTS } from '../../helpers/clearedStage';
-import { formatAge, joinDetails } from '../../helpers/format';
 import type { Role } from '../../services/api/types';
 
 type ClearanceAction = 'request' | 'decide' | 'withdraw' | 'acknowledge' | 'closeStage';
@@ -27,10 +31,6 @@ const UNCONFIRMED = {
   title: 'Release can’t be confirmed',
   message: 'Check by radio before cars start. Stay off the road.',
 } as const;
-
-function formatWait(subject: string, since: string | null | undefined, nowMs: number): string {
-  return joinDetails(`Waiting for ${subject}`, since && formatAge(nowMs - Date.parse(since)));
-}
 
 function summarizeIdle(input: ClearanceSummaryInput): ClearanceSummary {
   const { role, isBlocked, latestRequest } = input;

@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
+import { useTimeout } from '../../hooks/useTimeout';
 import type { Invite } from '../../services/api/types';
 import { formatInvitation } from './invites';
 
@@ -21,11 +22,7 @@ export function useInviteSharing(invite: Invite): InviteSharing {
   const [isCopied, setIsCopied] = useState(false);
   const [errorText, setErrorText] = useState<string | null>(null);
 
-  useEffect(() => {
-    if (!isCopied) return;
-    const timer = setTimeout(() => setIsCopied(false), COPIED_LABEL_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isCopied]);
+  useTimeout(() => setIsCopied(false), COPIED_LABEL_DURATION_MS, isCopied);
 
   async function shareInvite(): Promise<void> {
     setErrorText(null);

@@ -16,7 +16,7 @@ import { formatLength } from '../../helpers/format';
 import { formatStageCode, formatStageTitle } from '../../helpers/labels';
 import { useClearance } from '../../hooks/clearance/useClearance';
 import { useUpdateStage } from '../../hooks/stages/useUpdateStage';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsConnected } from '../../hooks/useIsConnected';
 import { getErrorText } from '../../lib/errorText';
 import type { Stage } from '../../services/api/types';
 import { spacing } from '../../theme';
@@ -24,7 +24,7 @@ import { type ClearancePhase, getStatusWarning, type SettableStatus } from './st
 import { StatusSwitch } from './StatusSwitch';
 
 function useClearancePhase(stage: Stage): ClearancePhase {
-  const isConnected = useConnectionStatus() === 'connected';
+  const isConnected = useIsConnected();
   const { phase } = getStageClearance(stage, useClearance().data?.requests ?? []);
   return phase === 'idle' && !isConnected ? 'unknown' : phase;
 }

@@ -1,4 +1,4 @@
-import { formatLength } from '../../helpers/format';
+import { formatDistance } from '../../helpers/format';
 import { MAX_GPX_MEGABYTES } from '../../hooks/stages/useRoutePreview';
 import { ApiError } from '../../lib/errors';
 import { getErrorText } from '../../lib/errorText';
@@ -46,7 +46,7 @@ export function describeGpxError(error: Error): GpxNotice & { canRetry: boolean 
 export function describeGap({ maxGapM }: Pick<RouteOption, 'maxGapM'>): GpxNotice | null {
   if (maxGapM <= MAX_UNREPORTED_GAP_M) return null;
   return {
-    title: `This route has a gap of ${maxGapM < 1000 ? `${maxGapM} m` : formatLength(maxGapM)}`,
+    title: `This route has a gap of ${formatDistance(maxGapM)}`,
     message: 'Gaps count as straight lines, so every km after one may be wrong. Check the map.',
   };
 }

@@ -1,5 +1,5 @@
 import { formatTimeAgo } from '../../helpers/format';
-import type { ConnectionStatus } from '../../services/live/connection';
+import { isOfflineStatus, type ConnectionStatus } from '../../services/live/connection';
 
 /** Two polling intervals: polling keeps younger data current while the socket reconnects. */
 const RECONNECTING_MAX_AGE_MS = 30_000;
@@ -14,7 +14,7 @@ type Notice = { tone: 'neutral' | 'warning' | 'danger'; title: string; message: 
 
 /** A map without pins reads as "all clear", so missing or old incidents are always announced. */
 export function getIncidentNotice({ connectionStatus, ageMs }: NoticeInput): Notice | null {
-  const isOffline = connectionStatus === 'noSignal' || connectionStatus === 'unreachable';
+  const isOffline = isOfflineStatus(connectionStatus);
   if (ageMs === null) {
     return isOffline
       ? {

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useTimeout } from '../useTimeout';
 
 /** Without signal an attempt fails at once, and the tap would seem to have done nothing. */
 const PENDING_DURATION_MS = 800;
@@ -9,11 +10,7 @@ export function useSendNow(): { sendNow: () => void; isPending: boolean } {
   const { reportQueue } = useServices();
   const [isPending, setIsPending] = useState(false);
 
-  useEffect(() => {
-    if (!isPending) return undefined;
-    const timer = setTimeout(() => setIsPending(false), PENDING_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isPending]);
+  useTimeout(() => setIsPending(false), PENDING_DURATION_MS, isPending);
 
   function sendNow(): void {
     setIsPending(true);

@@ -40,6 +40,11 @@ type ConnectionDependencies = {
   session: Session;
 };
 
+/** True once the server is known to be unreachable. A brief reconnection does not count. */
+export function isOfflineStatus(status: ConnectionStatus): boolean {
+  return status === 'noSignal' || status === 'unreachable';
+}
+
 function getSocketUrl(apiUrl: string, { event, stageId }: LiveScope): string {
   const stageParameter = stageId ? `&stageId=${stageId}` : '';
   return `${apiUrl.replace(/^http/, 'ws')}/live?eventId=${event.id}${stageParameter}`;
