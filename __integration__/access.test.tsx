@@ -2,11 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEvent, buildIncident, buildUser, STAGE_ID } from './support/factories';
+import { CLOSE_CODES } from './support/fakeSockets';
 import { advanceTime, renderApp } from './support/renderApp';
-
-const UNAUTHENTICATED_CLOSE_CODE = 4401;
-const NOT_MEMBER_CLOSE_CODE = 4403;
-const ROLE_CHANGED_CLOSE_CODE = 4409;
 
 async function closeSocket(device, code) {
   act(() => device.getOpenSocket().emitClose(code));
@@ -24,7 +21,7 @@ async function signInAs(device, user) {
 
 test('the next account sees no event of the previous one while its own list loads', async () => {
   const { device } = await renderApp({ role: 'HQ', incidents: [buildIncident()] });
-  await closeSocket(device, UNAUTHENTICATED_CLOSE_CODE);
+  await closeSocket(device, CLOSE_CODES.unauthenticated);
   device.server.setRoute('GET /events', () => new Promise(() => undefined));
 
   await signInAs(device, buildUser({ id: 'user-2' }));
@@ -37,7 +34,7 @@ test('a revoked member returns from the Stage map to Events', async () => {
   const { device, data } = await renderApp({ startScreen: 'stageMap' });
   data.events = [];
 
-  await closeSocket(device, NOT_MEMBER_CLOSE_CODE);
+  await closeSocket(device, CLOSE_CODES.notMember);
 
   expect(screen.getByText('You’re no longer in Test Rally')).toBeOnTheScreen();
 });
@@ -51,7 +48,7 @@ test('revocation removes the event’s incidents and routes from the phone’s s
   expect(await readStorage()).toMatch(/(?=.*Driver injured)(?=.*routePoints)/);
   data.events = [];
 
-  await closeSocket(device, NOT_MEMBER_CLOSE_CODE);
+  await closeSocket(device, CLOSE_CODES.notMember);
   await advanceTime(5000);
 
   expect(await readStorage()).not.toMatch(/Driver injured|routePoints/);
@@ -61,7 +58,7 @@ describe('when HQ becomes course crew', () => {
   async function changeRole(startScreen) {
     const { device, data } = await renderApp({ role: 'HQ', startScreen });
     data.events = [buildEvent({ role: 'CC' })];
-    await closeSocket(device, ROLE_CHANGED_CLOSE_CODE);
+    await closeSocket(device, CLOSE_CODES.roleChanged);
     await advanceTime(100);
     return device;
   }

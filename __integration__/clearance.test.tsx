@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { APPROVED_REQUEST, RELEASED_REQUEST, renderWithRequests } from './support/clearance';
+import { pressButton } from './support/controls';
 import {
   buildClearanceOverride,
   buildClearanceRequest,
@@ -8,7 +9,6 @@ import {
   buildStage,
 } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
 import { advanceTime } from './support/renderApp';
 
 function buildRejectedRequest(request, rejectionReason) {

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Invite, Member } from '../src/services/api/types';
+import { openTab, pickDate, pressButton, pressRadio } from './support/controls';
 import { buildEvent, buildInvite, buildMember } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
-import { openTab, pickDate, pressRadio } from './support/setup';
 
 const CURRENT_USER = buildMember({ role: 'HQ', displayName: 'Race control' });
 const POST_12 = buildMember({ userId: 'user-12', displayName: 'Post 12' });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildEvent, buildIncident, buildIncidentDetail, RECORD_TIME } from './support/factories';
+import { CLOSE_CODES } from './support/fakeSockets';
 import { advanceTime, renderApp } from './support/renderApp';
 
 const buildCrewIncident = (overrides = {}) => buildIncident({ reporterId: 'user-2', ...overrides });
@@ -63,6 +64,6 @@ describe('Medical', () => {
 it('tells a member that HQ changed their role', async () => {
   const { device, data } = await renderApp({ role: 'CC' });
   data.events = [buildEvent({ role: 'TC' })];
-  act(() => device.getOpenSocket().emitClose(4409));
+  act(() => device.getOpenSocket().emitClose(CLOSE_CODES.roleChanged));
   expect(await screen.findByText('Your role is now Timing crew')).toBeTruthy();
 });

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pickDate, pressButton, pressRadio } from './support/controls';
 import { buildClearanceRequest, buildEvent, buildStage } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
+import { CLOSE_CODES } from './support/fakeSockets';
 import { advanceTime, renderApp } from './support/renderApp';
-import { pickDate, pressRadio, renderEventSetup } from './support/setup';
+import { renderEventSetup } from './support/setup';
 
 async function renderNewEventForm() {
   const app = await renderApp({ startScreen: 'events', events: [], stages: [] });
@@ -152,7 +153,7 @@ test('a demotion removes the setup screens, even with unsaved changes', async ()
   fireEvent.changeText(screen.getByLabelText('Event name'), 'Condroz');
   data.events = [buildEvent({ role: 'TC' })];
 
-  act(() => device.getOpenSocket().emitClose(4409));
+  act(() => device.getOpenSocket().emitClose(CLOSE_CODES.roleChanged));
   await advanceTime(1000);
 
   expect(screen.queryByLabelText('Event name')).toBeNull();

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import * as incidentRowState from '../src/features/incidents/incidentRowState';
+import { pressRadio } from './support/controls';
 import { setEventRoutes } from './support/eventRoutes';
 import { buildIncident, buildStage, RECORD_TIME } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
@@ -19,8 +20,7 @@ function buildIncidents(count) {
 
 async function chooseFilter(filterName, optionName) {
   fireEvent.press(screen.getByLabelText(new RegExp(`^${filterName} filter`)));
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
-  await advanceTime();
+  await pressRadio(optionName);
 }
 
 afterEach(() => jest.restoreAllMocks());

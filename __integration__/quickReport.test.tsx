@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, typeText } from './support/controls';
 import { buildFix, buildIncident } from './support/factories';
-import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
 
 async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
@@ -9,11 +9,6 @@ async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
   await act(async () => app.device.location.emitPositionFix(buildFix(5100)));
   await pressButton('Report');
   return app;
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
 }
 
 describe('the form', () => {

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { APPROVED_REQUEST, RELEASED_REQUEST, renderWithRequests } from './support/clearance';
+import { pressButton } from './support/controls';
 import { buildClearanceRequest, buildIncident, buildStage } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
+import { CLOSE_CODES } from './support/fakeSockets';
 import { advanceTime } from './support/renderApp';
 
 const ACKNOWLEDGE_ROUTE = 'POST /clearance/:id/ack';
@@ -37,7 +38,7 @@ it('returns after a restart', async () => {
 
 it('does not repeat its sound after a reconnect', async () => {
   const { device } = await renderZeroCar();
-  act(() => device.getOpenSocket().emitClose(1006));
+  act(() => device.getOpenSocket().emitClose(CLOSE_CODES.abnormal));
   await advanceTime(5_000);
   expect(device.alertPlayer.playedSounds).toEqual(['release']);
 });

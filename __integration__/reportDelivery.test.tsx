@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from './support/controls';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
 import { fileReport } from './support/reporting';
 

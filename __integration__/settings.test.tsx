@@ -1,26 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { advanceTime, renderApp } from './support/renderApp';
+import { pressButton, pressControl } from './support/controls';
+import { renderApp } from './support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function openSettings(options = {}) {
   const { device } = await renderApp({ startScreen: 'events', ...options });
-  await pressControl('Settings');
+  await pressButton('Settings');
   return device;
 }
 
 test('the test alert only vibrates while the sound is off', async () => {
   const device = await openSettings();
 
-  await pressControl('Sound', 'switch');
-  await pressControl('Test the alert');
+  await pressControl('switch', 'Sound');
+  await pressButton('Test the alert');
 
   expect(device.alertPlayer.vibrations).toEqual(['hazard']);
   expect(device.alertPlayer.playedSounds).toEqual([]);
@@ -29,9 +25,9 @@ test('the test alert only vibrates while the sound is off', async () => {
 test('a permission is requested only after its explanation', async () => {
   await openSettings({ permissions: { camera: 'undetermined' } });
 
-  await pressControl(/Camera/);
+  await pressButton(/Camera/);
   expect(screen.getByText('Show HQ the scene')).toBeOnTheScreen();
-  await pressControl('Continue');
+  await pressButton('Continue');
 
   expect(screen.getByRole('button', { name: /Camera/ })).toHaveTextContent(/Allowed/);
 });
@@ -39,7 +35,7 @@ test('a permission is requested only after its explanation', async () => {
 test.each(['denied', 'approximate'])('%s location opens the system settings', async (location) => {
   const device = await openSettings({ permissions: { location } });
 
-  await pressControl(/Location/);
+  await pressButton(/Location/);
 
   expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -47,7 +43,7 @@ test.each(['denied', 'approximate'])('%s location opens the system settings', as
 test('Help opens the crew guide on the server', async () => {
   await openSettings();
 
-  await pressControl('Help', 'link');
+  await pressControl('link', 'Help');
 
   expect(openBrowserAsync).toHaveBeenCalledWith('https://api.test/help');
 });
@@ -56,8 +52,8 @@ test('sign-out invalidates the token on the server', async () => {
   const device = await openSettings();
   device.server.setRoute('POST /auth/sign-out', () => undefined);
 
-  await pressControl('Sign out');
-  await pressControl('Sign out');
+  await pressButton('Sign out');
+  await pressButton('Sign out');
 
   const [request] = device.server.getRequests('POST /auth/sign-out');
   expect(request.headers.get('Authorization')).toBe('Bearer session-token');

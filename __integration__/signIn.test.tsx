@@ -1,14 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, typeText } from './support/controls';
 import { buildUser } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
-import { advanceTime, renderApp } from './support/renderApp';
-
-async function enterCode(code: string) {
-  fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
-  await advanceTime();
-}
+import { renderApp } from './support/renderApp';
 
 async function requestCode(email = 'crew@example.com') {
   const { device } = await renderApp({ startScreen: 'signIn' });
@@ -22,7 +17,7 @@ async function requestCode(email = 'crew@example.com') {
 test('the sixth digit signs in without another tap', async () => {
   await requestCode();
 
-  await enterCode('123456');
+  await typeText('Sign-in code', '123456');
 
   expect(await screen.findByText('Test Rally')).toBeOnTheScreen();
 });
@@ -46,7 +41,7 @@ test('a wrong code is cleared for the next attempt', async () => {
   const device = await requestCode();
   device.server.setRoute('POST /auth/verify', () => buildErrorResponse(401, 'invalid_code'));
 
-  await enterCode('000000');
+  await typeText('Sign-in code', '000000');
 
   expect(screen.getByText('That code is wrong or has expired.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
@@ -55,7 +50,7 @@ test('a wrong code is cleared for the next attempt', async () => {
 test('a code that did not reach the server can be sent again without retyping', async () => {
   const device = await requestCode();
   act(() => device.setSignal(false));
-  await enterCode('123456');
+  await typeText('Sign-in code', '123456');
   expect(screen.getByText(/Can’t reach server/)).toBeOnTheScreen();
 
   act(() => device.setSignal(true));

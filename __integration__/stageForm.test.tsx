@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { RouteOption } from '../src/services/api/types';
+import { pressButton, pressRadio } from './support/controls';
 import { buildStage, buildStageRoute } from './support/factories';
 import type { FakeDevice } from './support/fakeDevice';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
-import { pressRadio, renderEventSetup } from './support/setup';
+import { renderEventSetup } from './support/setup';
 
 const NEW_STAGE = buildStage({ id: 'stage-2', number: 2, name: 'Mont Rigi', status: 'closed' });
 

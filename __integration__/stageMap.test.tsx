@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as stageMapActions from '../src/features/stageMap/StageMapActions';
 import * as stagePanel from '../src/features/stageMap/StagePanel';
+import { pressButton } from './support/controls';
 import { buildFix, buildIncident, buildStage } from './support/factories';
 import { buildErrorResponse } from './support/fakeServer';
-import { pressButton } from './support/pressButton';
 import { advanceTime, renderApp } from './support/renderApp';
 
 function buildHazard(id: string, distanceFromStartM: number | null, overrides = {}) {

@@ -2,17 +2,14 @@ import type { Locator, Page } from '@playwright/test';
 
 import { colors } from '../src/theme';
 import { expect, test } from './support/fixtures';
+import { getLastButton } from './support/reporting';
 
 function getRows(page: Page) {
   return page.getByTestId('board-list').getByRole('button', { name: /reported by/ });
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
-
 async function chooseFilter(page: Page, filterName: string, optionName: string) {
-  await getButton(page, new RegExp(`^${filterName} filter`)).click();
+  await getLastButton(page, new RegExp(`^${filterName} filter`)).click();
   await page.getByRole('radio', { name: optionName }).click();
 }
 
@@ -54,7 +51,7 @@ test('filters narrow the list but let a new Critical incident through', async ({
 
   await rally.fileIncident({ type: 'crash', severity: 3 });
   await expect(getRows(page)).toHaveText([/Crash/, /Other/]);
-  await expect(getButton(page, 'Crash, Critical, km 5.0, Open')).toBeInViewport();
+  await expect(getLastButton(page, 'Crash, Critical, km 5.0, Open')).toBeInViewport();
 });
 
 test('an incident is assigned, acknowledged, resolved and reopened across phones', async ({
@@ -66,18 +63,18 @@ test('an incident is assigned, acknowledged, resolved and reopened across phones
   const { page: recovery } = await openPhone({ rally, role: 'REC' });
 
   await getRows(hq).click();
-  await getButton(hq, 'Assign').click();
-  await getButton(hq, 'Assign to Recovery').click();
+  await getLastButton(hq, 'Assign').click();
+  await getLastButton(hq, 'Assign to Recovery').click();
   await expect(hq.getByText('Waiting for Recovery')).toBeVisible();
 
-  await getButton(recovery, /^Blockage.*reported by/).click();
-  await getButton(recovery, 'Acknowledge').click();
+  await getLastButton(recovery, /^Blockage.*reported by/).click();
+  await getLastButton(recovery, 'Acknowledge').click();
   await expect(hq.getByText('Acknowledged by Recovery')).toBeVisible();
 
-  await getButton(hq, 'Resolve').click();
+  await getLastButton(hq, 'Resolve').click();
   await expect(recovery.getByText('Resolved by HQ')).toBeVisible();
 
-  await getButton(hq, 'Reopen').click();
+  await getLastButton(hq, 'Reopen').click();
   await expect(recovery.getByRole('listitem')).toContainText([
     'Reported',
     'Seen by HQ',
@@ -98,7 +95,7 @@ test('the reporter’s pin turns grey within 3 s of HQ resolving it', async ({
   await expect(crew.getByTestId('pin-unresolved')).toBeVisible();
 
   await getRows(hq).click();
-  await getButton(hq, 'Resolve').click();
+  await getLastButton(hq, 'Resolve').click();
 
   const greyShape = crew.getByTestId('pin-resolved').locator(`path[fill="${colors.resolved}"]`);
   await expect(greyShape).toBeVisible({ timeout: 3000 });
@@ -119,7 +116,7 @@ test('each of two overlapping pins can be opened', async ({ rally, openPhone }) 
   await rally.fileIncident({ type: 'debris', note: 'Bumper on the racing line' });
   const { page } = await openPhone({ rally, role: 'HQ' });
 
-  await getButton(page, /^Crash, Critical.*and 1 other$/).click();
+  await getLastButton(page, /^Crash, Critical.*and 1 other$/).click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Debris/ })
@@ -132,8 +129,8 @@ test('a pinch separates pins that overlap', async ({ rally, openPhone }) => {
   await rally.fileIncident({ km: 5 });
   await rally.fileIncident({ km: 5.6 });
   const { page } = await openPhone({ rally, role: 'HQ' });
-  await expect(getButton(page, 'SS1')).toBeVisible();
-  const { x, y } = await getCenter(getButton(page, /and 1 other$/));
+  await expect(getLastButton(page, 'SS1')).toBeVisible();
+  const { x, y } = await getCenter(getLastButton(page, /and 1 other$/));
   const session = await page.context().newCDPSession(page);
   const sendTouches = (type: 'touchStart' | 'touchMove', radius: number) =>
     session.send('Input.dispatchTouchEvent', {
@@ -151,7 +148,7 @@ test('a drag that starts on a pin pans the map until it is reset', async ({ rall
   await rally.fileIncident();
   const { page } = await openPhone({ rally, role: 'HQ', size: 'tablet' });
   const pin = page.getByTestId('pin-unresolved');
-  await expect(getButton(page, 'SS1')).toBeVisible();
+  await expect(getLastButton(page, 'SS1')).toBeVisible();
   const start = await getCenter(pin);
 
   await page.mouse.move(start.x, start.y);
@@ -160,6 +157,6 @@ test('a drag that starts on a pin pans the map until it is reset', async ({ rall
   expect((await getCenter(pin)).x).toBeLessThan(start.x - 100);
   await page.mouse.up();
 
-  await getButton(page, 'Show the whole map').click();
+  await getLastButton(page, 'Show the whole map').click();
   await expect.poll(() => getCenter(pin)).toEqual(start);
 });

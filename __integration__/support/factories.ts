@@ -1,3 +1,4 @@
+import { METERS_PER_DEGREE } from '../../src/helpers/geometry';
 import type { PositionFix } from '../../src/lib/position';
 import type {
   ClearanceOverride,
@@ -22,12 +23,11 @@ export const RECORD_TIME = '2027-03-13T10:00:00Z';
 const ROUTE_START = { lat: 50, lng: 5 };
 const ROUTE_LENGTH_M = 10_000;
 const ROUTE_POINT_SPACING_M = 500;
-const METRES_PER_LATITUDE_DEGREE = 111_195;
 
 /** The default route runs due north, so a distance along it changes only the latitude. */
 export function buildRoutePoint(distanceM: number): RoutePoint {
   return {
-    lat: ROUTE_START.lat + distanceM / METRES_PER_LATITUDE_DEGREE,
+    lat: ROUTE_START.lat + distanceM / METERS_PER_DEGREE,
     lng: ROUTE_START.lng,
     distanceM,
   };

@@ -1,6 +1,13 @@
 import type { LiveMessage } from '../../src/services/api/types';
 import type { SocketHandlers } from '../../src/services/device';
 
+export const CLOSE_CODES = {
+  abnormal: 1006,
+  unauthenticated: 4401,
+  notMember: 4403,
+  roleChanged: 4409,
+};
+
 function createFakeSocket(url: string, token: string, handlers: SocketHandlers) {
   const socket = {
     url,

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { ALL_SIZES, type Phone } from '../support/phone';
+import { getLastButton } from '../support/reporting';
 
 const CRASH = {
   km: 6.8,
@@ -10,7 +11,7 @@ const CRASH = {
 } as const;
 
 function pressButton({ page }: Phone, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return getLastButton(page, name).click();
 }
 
 test('headquarters', async ({ rally, openPhone }) => {

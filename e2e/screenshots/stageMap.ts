@@ -1,3 +1,4 @@
+import { clearStage } from '../support/clearance';
 import { expect, test } from '../support/fixtures';
 import { ALL_SIZES } from '../support/phone';
 import type { Rally } from '../support/rally';
@@ -75,13 +76,7 @@ test('data that has not loaded', async ({ rally, openPhone }) => {
 });
 
 test('a cleared stage', async ({ rally, openPhone }) => {
-  const [racb, zeroCar] = await Promise.all([rally.getMember('RACB'), rally.getMember('0')]);
-  const { data: request } = await racb.api.POST('/clearance', {
-    body: { stageId: rally.stage.id },
-  });
-  const params = { path: { requestId: request!.id } };
-  await rally.hq.api.POST('/clearance/{requestId}/decide', { params, body: { approved: true } });
-  await zeroCar.api.POST('/clearance/{requestId}/ack', { params });
+  await clearStage(rally);
   const phone = await openPhone({ rally, role: 'CC', stage: rally.stage, km: 4.2 });
   await expect(phone.page.getByRole('alert').getByText('cars may start')).toBeVisible();
   await phone.capture('cleared', PHONE_SIZES);

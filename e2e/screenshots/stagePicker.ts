@@ -1,4 +1,4 @@
-import { unwrap } from '../../src/services/api/client';
+import { clearStage } from '../support/clearance';
 import { test } from '../support/fixtures';
 import { ALL_SIZES } from '../support/phone';
 import { Rally } from '../support/rally';
@@ -29,12 +29,8 @@ test('RACB', async ({ openPhone, demoRally }) => {
 
 test('long names and a Critical incident on a cleared stage', async ({ openPhone }) => {
   const rally = await Rally.create({ name: 'Internationale Ostbelgien-Rallye des Hautes Fagnes' });
-  const stage = await rally.addStage({ number: 12, name: 'Stavelot – Wanne – Trois-Ponts' });
-  const [official, zeroCar] = await Promise.all([rally.getMember('RACB'), rally.getMember('0')]);
-  const request = await unwrap(official.api.POST('/clearance', { body: { stageId: stage.id } }));
-  const params = { path: { requestId: request.id } };
-  await rally.hq.api.POST('/clearance/{requestId}/decide', { params, body: { approved: true } });
-  await zeroCar.api.POST('/clearance/{requestId}/ack', { params });
+  await rally.addStage({ number: 12, name: 'Stavelot – Wanne – Trois-Ponts' });
+  await clearStage(rally);
   await rally.fileIncident({ severity: 3, type: 'crash' });
 
   const phone = await openPhone({ rally, role: 'CC' });

@@ -4,6 +4,11 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** A sheet or a screen follows what it covers in the page, so its button is the last match. */
+export function getLastButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).last();
+}
+
 /** Returns the row of the Live board for a report from the course crew at `position`. */
 export function getBoardRow(page: Page, position: string) {
   return getButton(page, new RegExp(`SS1 ${position}, reported by Course crew`));

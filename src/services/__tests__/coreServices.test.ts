@@ -7,6 +7,7 @@ import {
   STAGE_ID,
 } from '../../../__integration__/support/factories';
 import { buildErrorResponse } from '../../../__integration__/support/fakeServer';
+import { CLOSE_CODES } from '../../../__integration__/support/fakeSockets';
 import {
   advanceTime,
   connectAs,
@@ -85,7 +86,7 @@ describe('stored data', () => {
   it('includes no event data after revocation', async () => {
     const { device } = await connectAs('CC', STAGE_ID);
     device.server.setRoute('GET /events', () => []);
-    device.getOpenSocket().emitClose(4403);
+    device.getOpenSocket().emitClose(CLOSE_CODES.notMember);
     expect(await readStoredText()).not.toContain(STAGE_ID);
   });
 });
@@ -94,7 +95,7 @@ it('closes the event and names it when polling finds the user revoked', async ()
   const { core, device } = await connectAs('CC');
   device.server.setRoute('GET /events', () => []);
   device.server.setRoute('GET /events/:id/snapshot', () => buildErrorResponse(403, 'not_member'));
-  device.getOpenSocket().emitClose(1006);
+  device.getOpenSocket().emitClose(CLOSE_CODES.abnormal);
   await advanceTime();
   expect(core.selection.store.getState()).toMatchObject({
     eventId: null,

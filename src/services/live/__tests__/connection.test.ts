@@ -7,6 +7,7 @@ import {
   STAGE_ID,
 } from '../../../../__integration__/support/factories';
 import { buildErrorResponse } from '../../../../__integration__/support/fakeServer';
+import { CLOSE_CODES } from '../../../../__integration__/support/fakeSockets';
 import { advanceTime, connectAs, openEventAs, installTestHooks } from '../../__tests__/coreFixture';
 
 installTestHooks();
@@ -97,7 +98,7 @@ describe('fetching', () => {
     const { device } = await connectAs('HQ');
     const countBefore = countRefetches(device);
     jest.setSystemTime(new Date('2001-01-01'));
-    device.getOpenSocket().emitClose(1006);
+    device.getOpenSocket().emitClose(CLOSE_CODES.abnormal);
     await advanceTime();
     expect(countRefetches(device)).toBe(countBefore + 1);
   });
@@ -141,7 +142,7 @@ describe('socket', () => {
     const { device } = await connectAs('HQ');
     for (const delayMs of [1_000, 2_000, 5_000, 10_000, 10_000]) {
       const socketCount = device.sockets.length;
-      device.getOpenSocket().emitClose(1006);
+      device.getOpenSocket().emitClose(CLOSE_CODES.abnormal);
       await advanceTime(delayMs - 1);
       expect(device.sockets).toHaveLength(socketCount);
       await advanceTime(1);
@@ -159,7 +160,7 @@ describe('socket', () => {
 
   it('ends the session instead of reconnecting with an expired token', async () => {
     const { core, device } = await connectAs('HQ');
-    device.getOpenSocket().emitClose(4401);
+    device.getOpenSocket().emitClose(CLOSE_CODES.unauthenticated);
     await advanceTime(60_000);
     expect(core.session.store.getState()).toMatchObject({ status: 'signedOut', hasExpired: true });
     expect(device.sockets).toHaveLength(1);
@@ -168,7 +169,7 @@ describe('socket', () => {
   it('takes the new role after a role change', async () => {
     const { core, device } = await connectAs('HQ');
     device.serverData.events = [buildEvent({ role: 'MED' })];
-    device.getOpenSocket().emitClose(4409);
+    device.getOpenSocket().emitClose(CLOSE_CODES.roleChanged);
     await advanceTime();
     expect(core.openEvent.store.getState().event.role).toBe('MED');
   });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 
 import { buildIncident, STAGE_ID } from '../../../../__integration__/support/factories';
+import { CLOSE_CODES } from '../../../../__integration__/support/fakeSockets';
 import { advanceTime, connectAs, installTestHooks } from '../../__tests__/coreFixture';
 
 installTestHooks();
@@ -50,7 +51,7 @@ function createModelServer(device) {
     disconnect() {
       isSubscribed = false;
       pendingMessages = [];
-      device.getOpenSocket().emitClose(4409);
+      device.getOpenSocket().emitClose(CLOSE_CODES.roleChanged);
     },
     subscribe() {
       if (!isSubscribed) device.getOpenSocket().emitReady();
