@@ -7,6 +7,7 @@ import type { LiveMessage, Role } from '../../src/services/api/types';
 import type { PreferenceValues } from '../../src/services/preferences';
 import { type ServerData, setEventRoutes } from './eventRoutes';
 import { buildEvent, buildStage, buildUser } from './factories';
+import { advanceClock, installFakeClock } from './fakeClock';
 import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from './fakeDevice';
 
 // expo-crypto's native module is absent under Jest.
@@ -25,7 +26,7 @@ type AppOptions = FakeDeviceOptions &
 
 /** Advances the fake clock and lets the app finish the work that becomes due. */
 export function advanceTime(durationMs = 0) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+  return act(() => advanceClock(durationMs));
 }
 
 async function launchApp(device: FakeDevice) {
@@ -48,7 +49,7 @@ export async function renderApp(options: AppOptions = {}) {
     beforeLaunch,
     ...deviceOptions
   } = options;
-  jest.useFakeTimers();
+  installFakeClock();
   const data = { user, events, stages, incidents: [...incidents], clearance };
   const device = createFakeDevice({
     onSocketCreate: (socket) => setTimeout(socket.emitReady),

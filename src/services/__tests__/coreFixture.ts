@@ -7,15 +7,14 @@ import {
   buildUser,
   EVENT_ID,
 } from '../../../__integration__/support/factories';
+import { advanceClock, installFakeClock } from '../../../__integration__/support/fakeClock';
 import { createFakeDevice } from '../../../__integration__/support/fakeDevice';
 import { createCoreServices } from '../coreServices';
-
-export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 export function installTestHooks() {
   beforeEach(async () => {
     await AsyncStorage.clear();
-    jest.useFakeTimers();
+    installFakeClock();
   });
   afterEach(() => jest.clearAllTimers());
 }
@@ -48,13 +47,13 @@ export async function openEventAs(role, stageId = null) {
   await core.queryClient.prefetchQuery(core.queries.events());
   core.selection.openEvent(EVENT_ID);
   core.selection.setOpenedStage(stageId);
-  await advanceTime();
+  await advanceClock();
   return { core, device, getStatus: () => core.connection.store.getState().status };
 }
 
 export async function connectAs(role, stageId = null) {
   const fixture = await openEventAs(role, stageId);
   fixture.device.getOpenSocket().emitReady();
-  await advanceTime();
+  await advanceClock();
   return fixture;
 }

@@ -6,31 +6,26 @@ import {
   buildStageRoute,
   STAGE_ID,
 } from '../../../__integration__/support/factories';
+import { advanceClock } from '../../../__integration__/support/fakeClock';
 import { buildErrorResponse } from '../../../__integration__/support/fakeServer';
 import { CLOSE_CODES } from '../../../__integration__/support/fakeSockets';
-import {
-  advanceTime,
-  connectAs,
-  createServedDevice,
-  startCore,
-  installTestHooks,
-} from './coreFixture';
+import { connectAs, createServedDevice, startCore, installTestHooks } from './coreFixture';
 
 installTestHooks();
 
 const PERSIST_DELAY_MS = 2_000;
 
 async function restartCore(core, deviceOptions) {
-  await advanceTime(PERSIST_DELAY_MS);
+  await advanceClock(PERSIST_DELAY_MS);
   core.disposeCore();
   const device = createServedDevice(buildEvent(), { token: 'token-1', ...deviceOptions });
   const restartedCore = await startCore(device);
-  await advanceTime();
+  await advanceClock();
   return { core: restartedCore, device };
 }
 
 async function readStoredText() {
-  await advanceTime(PERSIST_DELAY_MS);
+  await advanceClock(PERSIST_DELAY_MS);
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
@@ -67,7 +62,7 @@ describe('a cold start', () => {
 
 describe('stored data', () => {
   it('includes the routes of a joined event that was never opened', async () => {
-    const core = await startCore(createServedDevice(buildEvent({ endDate: '2999-01-01' })));
+    const core = await startCore(createServedDevice());
     await core.queryClient.prefetchQuery(core.queries.events());
     expect(await readStoredText()).toContain('routePoints');
   });
@@ -96,7 +91,7 @@ it('closes the event and names it when polling finds the user revoked', async ()
   device.server.setRoute('GET /events', () => []);
   device.server.setRoute('GET /events/:id/snapshot', () => buildErrorResponse(403, 'not_member'));
   device.getOpenSocket().emitClose(CLOSE_CODES.abnormal);
-  await advanceTime();
+  await advanceClock();
   expect(core.selection.store.getState()).toMatchObject({
     eventId: null,
     revokedEventName: 'Test Rally',
@@ -106,6 +101,6 @@ it('closes the event and names it when polling finds the user revoked', async ()
 it('stays signed in through a network failure', async () => {
   const { core, device } = await connectAs('CC');
   device.setSignal(false);
-  await advanceTime(120_000);
+  await advanceClock(120_000);
   expect(core.session.store.getState().status).toBe('signedIn');
 });

@@ -1,10 +1,11 @@
+import { advanceClock, installFakeClock } from '../../../../__integration__/support/fakeClock';
 import {
   buildErrorResponse,
   createFakeServer,
 } from '../../../../__integration__/support/fakeServer';
 import { createApiClients, toAuthorizationHeader, unwrap } from '../client';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => installFakeClock());
 
 function createClients(handler) {
   const server = createFakeServer();
@@ -41,9 +42,9 @@ it.each([
 ])('times out %s after %i ms', async (_name, timeoutMs, sendCall) => {
   const onFailure = jest.fn();
   unwrap(sendCall(createClients(hangRequest))).catch(onFailure);
-  await jest.advanceTimersByTimeAsync(timeoutMs - 1);
+  await advanceClock(timeoutMs - 1);
   expect(onFailure).not.toHaveBeenCalled();
-  await jest.advanceTimersByTimeAsync(1);
+  await advanceClock(1);
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
 });
 

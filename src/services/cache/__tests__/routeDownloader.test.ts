@@ -3,7 +3,8 @@ import {
   buildStageRoute,
   EVENT_ID,
 } from '../../../../__integration__/support/factories';
-import { advanceTime, connectAs, installTestHooks } from '../../__tests__/coreFixture';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
+import { connectAs, installTestHooks } from '../../__tests__/coreFixture';
 
 installTestHooks();
 
@@ -23,7 +24,7 @@ async function addStages() {
   const stages = STAGE_IDS.map((id) => buildStage({ id }));
   device.server.setRoute('GET /events/:id/stages', () => stages);
   await core.queryClient.fetchQuery({ ...core.queries.stages(EVENT_ID), staleTime: 0 });
-  await advanceTime();
+  await advanceClock();
   const getLoadedIds = () =>
     stages
       .filter((stage) => core.queryClient.getQueryData(core.queries.route(stage).queryKey))
@@ -38,7 +39,7 @@ it('downloads at most two routes at a time', async () => {
 
 it('does not count the wait for earlier downloads towards the timeout', async () => {
   const { requestedIds, getLoadedIds } = await addStages();
-  await advanceTime(STAGE_IDS.length * DOWNLOAD_DURATION_MS);
+  await advanceClock(STAGE_IDS.length * DOWNLOAD_DURATION_MS);
   expect(getLoadedIds()).toEqual(STAGE_IDS);
   expect(requestedIds).toEqual(STAGE_IDS);
 });
@@ -46,6 +47,6 @@ it('does not count the wait for earlier downloads towards the timeout', async ()
 it('downloads the route of the opened stage next', async () => {
   const { core, getLoadedIds } = await addStages();
   core.selection.setOpenedStage(STAGE_IDS.at(-1));
-  await advanceTime(2 * DOWNLOAD_DURATION_MS);
+  await advanceClock(2 * DOWNLOAD_DURATION_MS);
   expect(getLoadedIds()).toContain(STAGE_IDS.at(-1));
 });

@@ -6,9 +6,10 @@ import {
   buildIncident,
   STAGE_ID,
 } from '../../../../__integration__/support/factories';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
 import { buildErrorResponse } from '../../../../__integration__/support/fakeServer';
 import { CLOSE_CODES } from '../../../../__integration__/support/fakeSockets';
-import { advanceTime, connectAs, openEventAs, installTestHooks } from '../../__tests__/coreFixture';
+import { connectAs, openEventAs, installTestHooks } from '../../__tests__/coreFixture';
 
 installTestHooks();
 
@@ -39,7 +40,7 @@ describe('status', () => {
       buildErrorResponse(500, 'internal_error'),
     );
     device.getOpenSocket().emitReady();
-    await advanceTime();
+    await advanceClock();
     expect(getStatus()).toBe('unreachable');
   });
 
@@ -51,7 +52,7 @@ describe('status', () => {
 
   it('leaves connected after 25 s of silence', async () => {
     const { getStatus } = await connectAs('HQ');
-    await advanceTime(25_000);
+    await advanceClock(25_000);
     expect(getStatus()).toBe('reconnecting');
   });
 
@@ -69,10 +70,10 @@ describe('status', () => {
 
   it('stays connected while heartbeats arrive', async () => {
     const { device, getStatus } = await connectAs('HQ');
-    await advanceTime(20_000);
+    await advanceClock(20_000);
     const data = { serverTime: new Date().toISOString() };
     device.getOpenSocket().emitMessage({ type: 'heartbeat', data });
-    await advanceTime(20_000);
+    await advanceClock(20_000);
     expect(getStatus()).toBe('connected');
   });
 });
@@ -81,7 +82,7 @@ describe('fetching', () => {
   it('polls at once and then every 15 s after the socket goes silent', async () => {
     const { device } = await connectAs('HQ');
     const countBefore = countRefetches(device);
-    await advanceTime(25_000 + 30_000);
+    await advanceClock(25_000 + 30_000);
     expect(countRefetches(device) - countBefore).toBe(3);
   });
 
@@ -89,7 +90,7 @@ describe('fetching', () => {
     const { core, device } = await connectAs('HQ');
     const countBefore = countRefetches(device);
     device.getOpenSocket().emitMessage({ type: 'incident.created', data: buildIncident() });
-    await advanceTime(20_000);
+    await advanceClock(20_000);
     expect(core.openEvent.store.getState().incidents).toEqual([buildIncident()]);
     expect(countRefetches(device)).toBe(countBefore);
   });
@@ -99,7 +100,7 @@ describe('fetching', () => {
     const countBefore = countRefetches(device);
     jest.setSystemTime(new Date('2001-01-01'));
     device.getOpenSocket().emitClose(CLOSE_CODES.abnormal);
-    await advanceTime();
+    await advanceClock();
     expect(countRefetches(device)).toBe(countBefore + 1);
   });
 
@@ -108,19 +109,19 @@ describe('fetching', () => {
     device.serverData.incidents = [buildIncident()];
     const data = buildClearanceRequest({ state: 'approved' });
     device.getOpenSocket().emitMessage({ type: 'clearance.updated', data });
-    await advanceTime();
+    await advanceClock();
     expect(core.openEvent.store.getState().incidents).toEqual([buildIncident()]);
   });
 
   it('dates offline data by the last message, not by the last fetch', async () => {
     const { core, device } = await connectAs('HQ');
-    await advanceTime(20_000);
+    await advanceClock(20_000);
     const heartbeatAtMs = Date.now();
     const data = { serverTime: new Date().toISOString() };
     device.getOpenSocket().emitMessage({ type: 'heartbeat', data });
-    await advanceTime(5_000);
+    await advanceClock(5_000);
     device.setSignal(false);
-    await advanceTime();
+    await advanceClock();
     const { queryKey } = core.queries.incidents(buildEvent(), null);
     expect(core.queryClient.getQueryState(queryKey).dataUpdatedAt).toBe(heartbeatAtMs);
   });
@@ -143,9 +144,9 @@ describe('socket', () => {
     for (const delayMs of [1_000, 2_000, 5_000, 10_000, 10_000]) {
       const socketCount = device.sockets.length;
       device.getOpenSocket().emitClose(CLOSE_CODES.abnormal);
-      await advanceTime(delayMs - 1);
+      await advanceClock(delayMs - 1);
       expect(device.sockets).toHaveLength(socketCount);
-      await advanceTime(1);
+      await advanceClock(1);
       expect(device.sockets).toHaveLength(socketCount + 1);
     }
   });
@@ -153,7 +154,7 @@ describe('socket', () => {
   it('reconnects without backoff when the signal returns', async () => {
     const { device } = await connectAs('HQ');
     device.setSignal(false);
-    await advanceTime(60_000);
+    await advanceClock(60_000);
     device.setSignal(true);
     expect(device.sockets).toHaveLength(2);
   });
@@ -161,7 +162,7 @@ describe('socket', () => {
   it('ends the session instead of reconnecting with an expired token', async () => {
     const { core, device } = await connectAs('HQ');
     device.getOpenSocket().emitClose(CLOSE_CODES.unauthenticated);
-    await advanceTime(60_000);
+    await advanceClock(60_000);
     expect(core.session.store.getState()).toMatchObject({ status: 'signedOut', hasExpired: true });
     expect(device.sockets).toHaveLength(1);
   });
@@ -170,7 +171,7 @@ describe('socket', () => {
     const { core, device } = await connectAs('HQ');
     device.serverData.events = [buildEvent({ role: 'MED' })];
     device.getOpenSocket().emitClose(CLOSE_CODES.roleChanged);
-    await advanceTime();
+    await advanceClock();
     expect(core.openEvent.store.getState().event.role).toBe('MED');
   });
 

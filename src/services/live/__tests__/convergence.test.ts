@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 
 import { buildIncident, STAGE_ID } from '../../../../__integration__/support/factories';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
 import { CLOSE_CODES } from '../../../../__integration__/support/fakeSockets';
-import { advanceTime, connectAs, installTestHooks } from '../../__tests__/coreFixture';
+import { connectAs, installTestHooks } from '../../__tests__/coreFixture';
 
 installTestHooks();
 
@@ -79,13 +80,13 @@ it('cached state plus messages equals a fresh fetch, in any order of delivery', 
 
     for (const step of steps) {
       server[step.action](step);
-      await advanceTime();
+      await advanceClock();
     }
     server.subscribe();
     while (server.hasPending()) {
       server.deliverMessage();
       server.deliverResponse({ index: 0 });
-      await advanceTime();
+      await advanceClock();
     }
     const { incidents } = core.openEvent.store.getState();
     const status = getStatus();

@@ -1,12 +1,9 @@
-import {
-  advanceTime,
-  type ReportingApp,
-  startReporting,
-} from '../../reportQueue/__tests__/reportingHarness';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
+import { type ReportingApp, startReporting } from '../../reportQueue/__tests__/reportingHarness';
 
 async function sendDraft(app: ReportingApp, draftId: string) {
   app.reportDrafts.send(draftId);
-  await advanceTime();
+  await advanceClock();
   return app.server.getReportRequests()[0]?.body;
 }
 
@@ -15,7 +12,7 @@ test('files the position and the time of the tap, whatever fix follows', async (
   app.emitPosition(5100, { heading: 42 });
   const createdAt = new Date().toISOString();
   const draftId = app.tapReport();
-  await advanceTime(1_000);
+  await advanceClock(1_000);
   app.emitPosition(5130, { heading: 90 });
 
   expect(await sendDraft(app, draftId)).toMatchObject({
@@ -31,7 +28,7 @@ test('files the position and the time of the tap, whatever fix follows', async (
 test('takes the first fix that arrives within 5 s of a tap without one', async () => {
   const app = await startReporting();
   const draftId = app.tapReport();
-  await advanceTime(3_000);
+  await advanceClock(3_000);
   app.emitPosition(2000);
   app.emitPosition(2030);
 
@@ -41,7 +38,7 @@ test('takes the first fix that arrives within 5 s of a tap without one', async (
 test('stops waiting for a fix after 5 s', async () => {
   const app = await startReporting();
   app.tapReport();
-  await advanceTime(5_000);
+  await advanceClock(5_000);
   app.emitPosition(2000);
 
   expect(app.getDrafts()).toMatchObject([{ isAwaitingFix: false, position: null }]);
@@ -77,7 +74,7 @@ test.each([
 test('does not file a fix whose age is unknown because the clock was set back', async () => {
   const app = await startReporting();
   app.emitPosition(2000);
-  await advanceTime(5 * 60_000);
+  await advanceClock(5 * 60_000);
   jest.setSystemTime(Date.now() - 60 * 60_000);
 
   expect(await sendDraft(app, app.tapReport())).toMatchObject({ distanceFromStartM: null });

@@ -1,4 +1,5 @@
-import { advanceTime, startReporting } from '../../reportQueue/__tests__/reportingHarness';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
+import { startReporting } from '../../reportQueue/__tests__/reportingHarness';
 import { DEFAULT_FIELDS } from '../draftRules';
 
 test('files a report of severity 2 and type other by default', async () => {
@@ -12,7 +13,7 @@ test('files one report when Send is tapped twice', async () => {
   const app = await startReporting();
   const draftId = await app.fileReport();
   app.reportDrafts.send(draftId);
-  await advanceTime();
+  await advanceClock();
 
   expect(app.server.getReportRequests()).toHaveLength(1);
 });
@@ -23,7 +24,7 @@ test('offers a draft again after a process kill, as it was left', async () => {
   const draftId = app.tapReport();
   app.reportDrafts.setFields(draftId, { ...DEFAULT_FIELDS, severity: 3, note: 'On its roof' });
   app.reportDrafts.setPhoto(draftId, 'photo.jpg');
-  await advanceTime();
+  await advanceClock();
   const expectedDrafts = app.getDrafts();
   await app.restart();
 
@@ -33,7 +34,7 @@ test('offers a draft again after a process kill, as it was left', async () => {
 test('keeps a recovered draft when a new report is filed', async () => {
   const app = await startReporting();
   const id = app.tapReport();
-  await advanceTime();
+  await advanceClock();
   await app.restart();
   await app.fileReport();
 
@@ -44,10 +45,10 @@ test('does not offer a draft whose report reached the queue before the kill', as
   const app = await startReporting({ storageLatencyMs: 5 });
   app.device.setSignal(false);
   const id = await app.fileReport();
-  await advanceTime(5);
+  await advanceClock(5);
   expect(app.disk.getKeys('report-draft')).toHaveLength(1);
   await app.restart();
-  await advanceTime(50);
+  await advanceClock(50);
 
   expect(app.getDrafts()).toEqual([]);
   expect(app.getEntries()).toMatchObject([{ id }]);
@@ -57,10 +58,10 @@ test('does not offer a draft whose report is delivered while the drafts are read
   const app = await startReporting({ storageLatencyMs: 5 });
   app.device.setSignal(false);
   await app.fileReport();
-  await advanceTime(5);
+  await advanceClock(5);
   app.device.setSignal(true);
   await app.restart();
-  await advanceTime(50);
+  await advanceClock(50);
 
   expect(app.server.incidents).toHaveLength(1);
   expect(app.getDrafts()).toEqual([]);
@@ -70,10 +71,10 @@ test('offers the draft again when its report could not be stored', async () => {
   const app = await startReporting();
   app.device.setSignal(false);
   const id = app.tapReport();
-  await advanceTime();
+  await advanceClock();
   app.disk.failingOperations.add('setItem');
   app.reportDrafts.send(id);
-  await advanceTime();
+  await advanceClock();
   app.disk.failingOperations.clear();
   await app.restart();
 
@@ -83,10 +84,10 @@ test('offers the draft again when its report could not be stored', async () => {
 test('does not offer a draft whose report was delivered without being stored', async () => {
   const app = await startReporting();
   const id = app.tapReport();
-  await advanceTime();
+  await advanceClock();
   app.disk.failingOperations.add('setItem');
   app.reportDrafts.send(id);
-  await advanceTime();
+  await advanceClock();
   await app.restart();
 
   expect(app.getDrafts()).toEqual([]);
@@ -95,13 +96,13 @@ test('does not offer a draft whose report was delivered without being stored', a
 test('offers a draft once the storage can be read again', async () => {
   const app = await startReporting();
   const id = app.tapReport();
-  await advanceTime();
+  await advanceClock();
   app.disk.failingOperations.add('getAllKeys');
   await app.restart();
 
   app.disk.failingOperations.clear();
   app.reportQueue.flush();
-  await advanceTime();
+  await advanceClock();
 
   expect(app.getDrafts()).toMatchObject([{ id }]);
 });
@@ -120,7 +121,7 @@ test('leaves nothing of a discarded draft', async () => {
   const draftId = app.tapReport();
   app.reportDrafts.setPhoto(draftId, await app.device.photoStorage.savePhoto('uri'));
   app.reportDrafts.discard(draftId);
-  await advanceTime(10_000);
+  await advanceClock(10_000);
 
   expect(app.disk.getKeys('report-')).toEqual([]);
   expect(app.device.photoStorage.fileNames.size).toBe(0);

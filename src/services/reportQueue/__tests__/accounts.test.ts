@@ -1,8 +1,9 @@
 import { buildEvent, USER_ID } from '../../../../__integration__/support/factories';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
 import { queryKeys } from '../../../lib/queryKeys';
 import { selectUserQueue } from '../queueSummary';
 import { getToken } from './incidentServer';
-import { advanceTime, startReporting } from './reportingHarness';
+import { startReporting } from './reportingHarness';
 
 const OTHER_USER_ID = 'user-2';
 
@@ -14,7 +15,7 @@ describe('when the token expires with two reports queued', () => {
     await app.fileReport();
     app.server.reportBehavior = 'expiredToken';
     app.device.setSignal(true);
-    await advanceTime();
+    await advanceClock();
     app.server.reportBehavior = 'accept';
     expect(app.getUserId()).toBeUndefined();
     return app;
@@ -31,7 +32,7 @@ describe('when the token expires with two reports queued', () => {
   test('neither is sent under another account', async () => {
     const app = await startWithExpiredToken();
     await app.signIn(OTHER_USER_ID);
-    await advanceTime(600_000);
+    await advanceClock(600_000);
 
     expect(app.server.incidents).toEqual([]);
     expect(app.disk.getKeys(`report-queue/${USER_ID}/`)).toHaveLength(2);
@@ -62,7 +63,7 @@ test('sends no photo when the account changes while its file is being read', asy
   );
   await app.fileReport({ hasPhoto: true });
   await app.signIn(OTHER_USER_ID);
-  await advanceTime(600_000);
+  await advanceClock(600_000);
 
   expect(app.server.getPhotoRequests()).toEqual([]);
 });
@@ -80,7 +81,7 @@ describe('a report that was refused because its author is not a member', () => {
   test('is delivered when the event is back in the author’s list', async () => {
     const app = await startAsRevokedMember();
     app.core.queryClient.setQueryData(queryKeys.events(), [buildEvent()]);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.server.incidents).toHaveLength(1);
   });
@@ -88,7 +89,7 @@ describe('a report that was refused because its author is not a member', () => {
   test('stays failed when the author joins another event', async () => {
     const app = await startAsRevokedMember();
     app.core.queryClient.setQueryData(queryKeys.events(), [buildEvent({ id: 'event-2' })]);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.server.getReportRequests()).toHaveLength(1);
   });

@@ -1,5 +1,6 @@
 import { buildEvent } from '../../../../__integration__/support/factories';
-import { advanceTime, startReporting } from './reportingHarness';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
+import { startReporting } from './reportingHarness';
 
 describe('delivery', () => {
   test('removes a confirmed report from memory and storage', async () => {
@@ -16,7 +17,7 @@ describe('delivery', () => {
     await app.fileReport();
     expect(app.server.getReportRequests()).toHaveLength(0);
 
-    await advanceTime(50);
+    await advanceClock(50);
     expect(app.server.getReportRequests()).toHaveLength(1);
   });
 
@@ -36,7 +37,7 @@ describe('delivery', () => {
     const otherIds = [await app.fileReport(), await app.fileReport({ severity: 1 })];
     app.server.nextBehaviors = ['invalid'];
     app.device.setSignal(true);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.server.incidents.map(({ clientId }) => clientId)).toEqual(otherIds);
     expect(app.getEntries()).toMatchObject([{ id: refusedId, failure: { code: 'invalid_input' } }]);
@@ -58,7 +59,7 @@ describe('delivery', () => {
     app.server.nextBehaviors = ['lostResponse'];
     const clientId = await app.fileReport({ hasPhoto: true });
     await app.restart();
-    await advanceTime(120_000);
+    await advanceClock(120_000);
 
     expect(app.server.incidents).toMatchObject([{ clientId, photoKey: 'photo-key' }]);
     expect(app.server.getPhotoRequests()).toHaveLength(1);
@@ -68,10 +69,10 @@ describe('delivery', () => {
     const app = await startReporting({ storageLatencyMs: 5 });
     app.device.setSignal(false);
     const firstId = await app.fileReport();
-    await advanceTime(20);
+    await advanceClock(20);
     app.device.setSignal(true);
     const secondId = await app.fileReport();
-    await advanceTime(20);
+    await advanceClock(20);
 
     expect(app.server.incidents.map(({ clientId }) => clientId)).toEqual([firstId, secondId]);
     expect(app.disk.getKeys('report-')).toEqual([]);
@@ -82,7 +83,7 @@ describe('delivery', () => {
     app.device.setSignal(false);
     for (const severity of [1, 3, 2] as const) await app.fileReport({ severity });
     app.device.setSignal(true);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.server.incidents.map(({ severity }) => severity)).toEqual([3, 2, 1]);
   });
@@ -92,7 +93,7 @@ describe('delivery', () => {
     jest.setSystemTime(new Date('2001-01-01T00:00:00Z'));
     app.server.nextBehaviors = ['networkError'];
     await app.fileReport();
-    await advanceTime(5_000);
+    await advanceClock(5_000);
 
     expect(app.server.getReportRequests()[1]?.body).toMatchObject({
       createdAt: '2001-01-01T00:00:00.000Z',
@@ -112,7 +113,7 @@ describe('a failed report', () => {
   test('is not retried on its own, even after a restart', async () => {
     const app = await startWithFailedReport();
     await app.restart();
-    await advanceTime(600_000);
+    await advanceClock(600_000);
 
     expect(app.server.getReportRequests()).toHaveLength(1);
     expect(app.getEntries()).toMatchObject([{ failure: { status: 422 } }]);
@@ -121,7 +122,7 @@ describe('a failed report', () => {
   test('is delivered after a requeue', async () => {
     const app = await startWithFailedReport();
     app.reportQueue.requeue(() => true);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.server.incidents).toHaveLength(1);
   });

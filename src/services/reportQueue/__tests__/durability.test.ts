@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
 import { type Behavior, BEHAVIORS } from './incidentServer';
-import { advanceTime, type ReportingApp, startReporting } from './reportingHarness';
+import { type ReportingApp, startReporting } from './reportingHarness';
 
 const USER_IDS = ['user-1', 'user-2'];
 const STORAGE_LATENCY_MS = 5;
@@ -33,7 +34,7 @@ async function fileReport(app: ReportingApp, hasPhoto: boolean): Promise<FiledRe
   const clientId = app.tapReport();
   if (hasPhoto) app.reportDrafts.setPhoto(clientId, await app.device.photoStorage.savePhoto('uri'));
   // No user taps Send sooner than one write after Report.
-  await advanceTime(STORAGE_LATENCY_MS);
+  await advanceClock(STORAGE_LATENCY_MS);
   app.reportDrafts.send(clientId);
   return [{ clientId, userId, hasPhoto }];
 }
@@ -48,14 +49,14 @@ async function runSteps(
   app.server.nextBehaviors = [...behaviors];
   for (const step of steps) {
     if (step.action === 'file') reports.push(...(await fileReport(app, step.hasPhoto)));
-    if (step.action === 'wait') await advanceTime(step.durationMs);
+    if (step.action === 'wait') await advanceClock(step.durationMs);
     if (step.action === 'setSignal') app.device.setSignal(step.hasSignal);
     if (step.action === 'signIn') await app.signIn(step.userId);
     if (step.action === 'reconnect') app.emitSocketReady();
     if (step.action === 'retry') app.reportQueue.requeue(() => true);
     if (step.action === 'restart') {
       await app.restart();
-      await advanceTime(2 * STORAGE_LATENCY_MS);
+      await advanceClock(2 * STORAGE_LATENCY_MS);
     }
     assertInvariant(app, reports);
   }
@@ -75,12 +76,12 @@ function expectNoneLost(app: ReportingApp, reports: FiledReport[]) {
 async function recoverFromFaults(app: ReportingApp) {
   app.server.nextBehaviors = [];
   app.device.setSignal(true);
-  await advanceTime(130_000);
+  await advanceClock(130_000);
   for (const userId of USER_IDS) {
     await app.signIn(userId);
     app.getDrafts().forEach(({ id }) => app.reportDrafts.send(id));
     app.reportQueue.requeue(() => true);
-    await advanceTime(130_000);
+    await advanceClock(130_000);
   }
 }
 

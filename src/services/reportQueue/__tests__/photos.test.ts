@@ -1,4 +1,5 @@
-import { advanceTime, REPORT_CONTEXT, startReporting } from './reportingHarness';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
+import { REPORT_CONTEXT, startReporting } from './reportingHarness';
 
 test('deletes the file once the photo is delivered', async () => {
   const app = await startReporting();
@@ -58,7 +59,7 @@ test('lets a slow photo continue when the socket reconnects', async () => {
   app.server.photoBehavior = 'hang';
   await app.fileReport({ hasPhoto: true });
   app.emitSocketReady();
-  await advanceTime();
+  await advanceClock();
 
   expect(app.server.getPhotoRequests()).toHaveLength(1);
 });
@@ -77,7 +78,7 @@ test('skips the photo of a repeated report whose incident already has one', asyn
   app.server.nextBehaviors = ['lostResponse'];
   await app.fileReport({ hasPhoto: true });
   app.server.incidents[0]!.photoKey = 'photo-key';
-  await advanceTime(5_000);
+  await advanceClock(5_000);
 
   expect(app.server.getPhotoRequests()).toEqual([]);
   expect(app.getEntries()).toEqual([]);
@@ -88,7 +89,7 @@ test('uploads a photo that is added to a delivered incident', async () => {
   await app.fileReport();
   const fileName = await app.device.photoStorage.savePhoto('uri');
   await app.reportQueue.addPhoto(app.server.incidents[0]!, REPORT_CONTEXT, fileName);
-  await advanceTime();
+  await advanceClock();
 
   expect(app.server.incidents).toMatchObject([{ photoKey: 'photo-key' }]);
 });

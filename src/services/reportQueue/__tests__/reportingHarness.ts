@@ -8,6 +8,7 @@ import {
   STAGE_ID,
   USER_ID,
 } from '../../../../__integration__/support/factories';
+import { advanceClock, installFakeClock } from '../../../../__integration__/support/fakeClock';
 import { createFakeDevice } from '../../../../__integration__/support/fakeDevice';
 import { createListeners } from '../../../lib/listeners';
 import type { PositionFix } from '../../../lib/position';
@@ -24,11 +25,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 
 export const REPORT_CONTEXT = getReportContext(buildEvent(), buildStage());
 
-export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
-
 /** Runs the real reporting and core services, signed in, on a fake phone with fake timers. */
 export async function startReporting({ storageLatencyMs = 0 } = {}) {
-  jest.useFakeTimers();
+  installFakeClock();
   jest.clearAllTimers();
   const device = createFakeDevice();
   const server = createIncidentServer(device.server);
@@ -62,7 +61,7 @@ export async function startReporting({ storageLatencyMs = 0 } = {}) {
     async signIn(userId = USER_ID) {
       const user = buildUser({ id: userId });
       app.core.session.store.setState({ status: 'signedIn', user, token: getToken(userId) });
-      await advanceTime(storageLatencyMs * 3);
+      await advanceClock(storageLatencyMs * 3);
     },
 
     /** Kills the process and starts another for the same user. */
@@ -72,7 +71,7 @@ export async function startReporting({ storageLatencyMs = 0 } = {}) {
       app.disposeReporting();
       app.core.disposeCore();
       Object.assign(app, launchProcess());
-      await (userId ? app.signIn(userId) : advanceTime(storageLatencyMs * 3));
+      await (userId ? app.signIn(userId) : advanceClock(storageLatencyMs * 3));
     },
 
     emitPosition(distanceFromStartM: number, overrides: Partial<PositionFix> = {}) {
@@ -97,7 +96,7 @@ export async function startReporting({ storageLatencyMs = 0 } = {}) {
       app.reportDrafts.setFields(draftId, { ...DEFAULT_FIELDS, ...fields });
       if (hasPhoto) app.reportDrafts.setPhoto(draftId, await device.photoStorage.savePhoto('uri'));
       app.reportDrafts.send(draftId);
-      await advanceTime();
+      await advanceClock();
       return draftId;
     },
   };

@@ -1,4 +1,5 @@
-import { advanceTime, type ReportingApp, startReporting } from './reportingHarness';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
+import { type ReportingApp, startReporting } from './reportingHarness';
 
 const TRIGGERS: Record<string, (app: ReportingApp) => unknown> = {
   'the signal returns': (app) => [false, true].forEach(app.device.setSignal),
@@ -13,7 +14,7 @@ test('retries after 5 s, 15 s and then every 60 s', async () => {
   app.server.reportBehavior = 'networkError';
   const startMs = Date.now();
   await app.fileReport();
-  await advanceTime(200_000);
+  await advanceClock(200_000);
 
   const attemptTimes = app.server.getReportRequests().map(({ body }) => Date.parse(body.sentAt));
   expect(attemptTimes.map((timeMs) => (timeMs - startMs) / 1000)).toEqual([0, 5, 20, 80, 140, 200]);
@@ -24,7 +25,7 @@ test.each(Object.keys(TRIGGERS))('ends the backoff when %s', async (trigger) => 
   app.server.nextBehaviors = ['networkError'];
   const clientId = await app.fileReport();
   await TRIGGERS[trigger]!(app);
-  await advanceTime();
+  await advanceClock();
 
   expect(app.server.incidents).toContainEqual(expect.objectContaining({ clientId }));
 });
@@ -36,7 +37,7 @@ test.each(['the signal returns', 'the socket is ready'])(
     app.server.nextBehaviors = ['hang'];
     await app.fileReport();
     TRIGGERS[trigger]!(app);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.server.incidents).toHaveLength(1);
     expect(app.getEntries()).toEqual([]);
@@ -56,7 +57,7 @@ test('retries a hanging request after its timeout and the backoff', async () => 
   const app = await startReporting();
   app.server.nextBehaviors = ['hang'];
   await app.fileReport();
-  await advanceTime(10_000 + 5_000);
+  await advanceClock(10_000 + 5_000);
 
   expect(app.server.incidents).toHaveLength(1);
 });
@@ -72,7 +73,7 @@ test.each([
     await app.fileReport();
     jest.setSystemTime(Date.now() + pausedMs);
     app.emitPosition(1000);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.server.incidents).toHaveLength(expectedCount);
   },
@@ -83,7 +84,7 @@ test('keeps the backoff when the clock is set back', async () => {
   app.server.nextBehaviors = ['networkError'];
   await app.fileReport();
   jest.setSystemTime(Date.now() - 3_600_000);
-  await advanceTime(5_000);
+  await advanceClock(5_000);
 
   expect(app.server.incidents).toHaveLength(1);
 });

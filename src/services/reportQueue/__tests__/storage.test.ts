@@ -1,5 +1,6 @@
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
 import { summarizeQueue } from '../queueSummary';
-import { advanceTime, startReporting } from './reportingHarness';
+import { startReporting } from './reportingHarness';
 
 const STORAGE_KEY = 'report-queue/user-1/client-1';
 
@@ -54,7 +55,7 @@ test.each(['getAllKeys', 'getItem'] as const)(
 
     app.disk.failingOperations.clear();
     app.emitSocketReady();
-    await advanceTime();
+    await advanceClock();
     expect(app.server.incidents).toHaveLength(1);
   },
 );
@@ -81,7 +82,7 @@ describe('when storage is full', () => {
     expect(app.reportQueue.store.getState().unstoredIds).toEqual([id]);
 
     app.disk.failingOperations.clear();
-    await advanceTime(5_000);
+    await advanceClock(5_000);
     expect(app.reportQueue.store.getState().unstoredIds).toEqual([]);
     expect(app.disk.getKeys('report-queue')).toHaveLength(1);
   });

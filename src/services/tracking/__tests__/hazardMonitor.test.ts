@@ -5,6 +5,7 @@ import {
   buildIncident,
   buildUser,
 } from '../../../../__integration__/support/factories';
+import { installFakeClock } from '../../../../__integration__/support/fakeClock';
 import {
   createFix,
   createHairpinRoute,
@@ -32,7 +33,7 @@ async function approachCrash(options = {}) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  installFakeClock();
   await AsyncStorage.clear();
 });
 afterEach(() => {

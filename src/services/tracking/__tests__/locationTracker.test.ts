@@ -3,11 +3,12 @@ import {
   buildStage,
   buildStageRoute,
 } from '../../../../__integration__/support/factories';
+import { advanceClock, installFakeClock } from '../../../../__integration__/support/fakeClock';
 import { createFakeDevice } from '../../../../__integration__/support/fakeDevice';
 import { startTrackingServices } from './trackingHarness';
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  installFakeClock();
 });
 afterEach(() => {
   jest.clearAllTimers();
@@ -46,7 +47,7 @@ test('ends updates that start only after the stage was left', async () => {
 
   openEvent.store.setState({ openedStage: null });
   finishStart(unsubscribe);
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceClock();
 
   expect(unsubscribe).toHaveBeenCalledTimes(1);
 });
@@ -73,7 +74,7 @@ test('restarts when location is allowed again', async () => {
   permissions.store.setState({ location: 'denied' });
 
   permissions.store.setState({ location: 'granted' });
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceClock();
 
   expect(device.location.isWatching()).toBe(true);
 });
@@ -130,7 +131,7 @@ test('reports a failed start and recovers on a later attempt', async () => {
   const { getState } = await startTrackingServices({ device });
   expect(getState().status).toBe('failed');
 
-  await jest.advanceTimersByTimeAsync(5_000);
+  await advanceClock(5_000);
 
   expect(getState().status).toBe('searching');
   expect(device.location.isWatching()).toBe(true);

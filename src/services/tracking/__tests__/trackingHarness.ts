@@ -8,6 +8,7 @@ import {
   buildStageRoute,
   buildUser,
 } from '../../../../__integration__/support/factories';
+import { advanceClock } from '../../../../__integration__/support/fakeClock';
 import { createFakeDevice } from '../../../../__integration__/support/fakeDevice';
 import { createTrackingServices } from '../../tracking';
 
@@ -36,7 +37,7 @@ export async function startTrackingServices({
     },
   };
   const services = createTrackingServices(core);
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceClock();
 
   return {
     ...core,
