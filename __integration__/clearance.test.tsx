@@ -23,13 +23,13 @@ describe('HQ', () => {
     return app;
   }
 
-  it('hears a new request', async () => {
+  test('hears a new request', async () => {
     const { device, emitMessage } = await renderWithRequests('HQ', []);
     await emitMessage({ type: 'clearance.updated', data: buildClearanceRequest() });
     expect(device.alertPlayer.playedSounds).toEqual(['release']);
   });
 
-  it('sees the approval, not an error, when its response was lost', async () => {
+  test('sees the approval, not an error, when its response was lost', async () => {
     const { device, data } = await openPendingRequest();
     data.clearance = { requests: [APPROVED_REQUEST], overrides: [] };
     device.server.setRoute('POST /clearance/:id/decide', () => Promise.reject(new Error('lost')));
@@ -38,15 +38,15 @@ describe('HQ', () => {
     expect(screen.queryByText(/Can’t reach server/)).toBeNull();
   });
 
-  it('keeps a typed rejection when another HQ approves meanwhile', async () => {
+  test('keeps a typed rejection when another HQ approves meanwhile', async () => {
     const { emitMessage } = await openPendingRequest();
     await pressButton('Reject');
     fireEvent.changeText(screen.getByLabelText('Reason (optional)'), 'Post 7 is empty');
     await emitMessage({ type: 'clearance.updated', data: APPROVED_REQUEST });
-    expect(screen.getByDisplayValue('Post 7 is empty')).toBeTruthy();
+    expect(screen.getByDisplayValue('Post 7 is empty')).toBeOnTheScreen();
   });
 
-  it('is told why an override is refused after a further Critical incident', async () => {
+  test('is told why an override is refused after a further Critical incident', async () => {
     const { device } = await renderWithRequests('HQ', [buildClearanceRequest()], {
       stages: [buildStage({ blockingIncidentCount: 1 })],
       incidents: [buildIncident({ severity: 3, isClearanceBlocking: true })],
@@ -58,34 +58,34 @@ describe('HQ', () => {
     await pressButton('Override the block');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Car is in the field');
     await pressButton('Override');
-    expect(await screen.findByText(/Another Critical incident came in/)).toBeTruthy();
+    expect(await screen.findByText(/Another Critical incident came in/)).toBeOnTheScreen();
   });
 
-  it('can close the stage when the acknowledgement precedes its withdrawal', async () => {
+  test('can close the stage when the acknowledgement precedes its withdrawal', async () => {
     const { emitMessage } = await openPendingRequest();
     await emitMessage({ type: 'clearance.updated', data: RELEASED_REQUEST });
     const data = buildStage({ status: 'cleared', version: 2 });
     await emitMessage({ type: 'stage.updated', data });
-    expect(screen.getByRole('button', { name: 'Close stage' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Close stage' })).toBeOnTheScreen();
   });
 });
 
 describe('RACB', () => {
-  it('is told of a rejection', async () => {
+  test('is told of a rejection', async () => {
     const { emitMessage } = await renderWithRequests('RACB', [buildClearanceRequest()]);
     const data = buildRejectedRequest(buildClearanceRequest(), 'rejected');
     await emitMessage({ type: 'clearance.updated', data });
-    expect(screen.getByText('SS1: HQ rejected the request')).toBeTruthy();
+    expect(screen.getByText('SS1: HQ rejected the request')).toBeOnTheScreen();
   });
 
-  it('is told of an override', async () => {
+  test('is told of an override', async () => {
     const { emitMessage } = await renderWithRequests('RACB', []);
     const data = buildClearanceOverride();
     await emitMessage({ type: 'clearance.overridden', data });
-    expect(screen.getByText('SS1: HQ overrode the block')).toBeTruthy();
+    expect(screen.getByText('SS1: HQ overrode the block')).toBeOnTheScreen();
   });
 
-  it('does not carry a typed note to the stage of a tapped alert', async () => {
+  test('does not carry a typed note to the stage of a tapped alert', async () => {
     const stages = [buildStage(), buildStage({ id: 'stage-2', number: 2 })];
     const { emitMessage } = await renderWithRequests('RACB', [], {
       stages,
@@ -102,10 +102,10 @@ describe('RACB', () => {
     expect(screen.getByLabelText('Note for HQ (optional)')).toHaveDisplayValue('');
   });
 
-  it('sees an approval as unconfirmed without signal', async () => {
+  test('sees an approval as unconfirmed without signal', async () => {
     const { device } = await renderWithRequests('RACB', [APPROVED_REQUEST]);
     act(() => device.setSignal(false));
-    expect(await screen.findByText('SS1 release can’t be confirmed')).toBeTruthy();
+    expect(await screen.findByText('SS1 release can’t be confirmed')).toBeOnTheScreen();
   });
 });
 
@@ -113,14 +113,14 @@ describe('the 0 car', () => {
   const buildBlockedStage = (version) =>
     buildStage({ status: 'cleared', blockingIncidentCount: 1, version });
 
-  it('hears a Critical incident on a cleared stage', async () => {
+  test('hears a Critical incident on a cleared stage', async () => {
     const stages = [buildStage({ status: 'cleared' })];
     const { device, emitMessage } = await renderWithRequests('0', [RELEASED_REQUEST], { stages });
     await emitMessage({ type: 'stage.updated', data: buildBlockedStage(2) });
     expect(device.alertPlayer.playedSounds).toEqual(['hazard']);
   });
 
-  it('hears a new block when the previous one ended while it was offline', async () => {
+  test('hears a new block when the previous one ended while it was offline', async () => {
     const stages = [buildBlockedStage(2)];
     const { device, data } = await renderWithRequests('0', [RELEASED_REQUEST], { stages });
     act(() => device.setSignal(false));
@@ -130,15 +130,15 @@ describe('the 0 car', () => {
     expect(device.alertPlayer.playedSounds).toEqual(['hazard', 'hazard']);
   });
 
-  it('is told when HQ closes the stage that it has just acknowledged', async () => {
+  test('is told when HQ closes the stage that it has just acknowledged', async () => {
     const stages = [buildStage({ status: 'cleared' })];
     const { emitMessage } = await renderWithRequests('0', [RELEASED_REQUEST], { stages });
     const data = buildStage({ status: 'closed', version: 2 });
     await emitMessage({ type: 'stage.updated', data });
-    expect(screen.getByText('SS1 is no longer cleared')).toBeTruthy();
+    expect(screen.getByText('SS1 is no longer cleared')).toBeOnTheScreen();
   });
 
-  it('hears nothing when the acknowledgement arrives before the cleared stage', async () => {
+  test('hears nothing when the acknowledgement arrives before the cleared stage', async () => {
     const { device, data, emitMessage } = await renderWithRequests('0', [APPROVED_REQUEST]);
     data.clearance.requests = [RELEASED_REQUEST];
     data.stages = [buildStage({ status: 'cleared', version: 2 })];
@@ -147,7 +147,7 @@ describe('the 0 car', () => {
     expect(device.alertPlayer.playedSounds).toEqual(['release']);
   });
 
-  it('is told of a withdrawal although RACB has already asked again', async () => {
+  test('is told of a withdrawal although RACB has already asked again', async () => {
     const { device, data } = await renderWithRequests('0', [APPROVED_REQUEST]);
     act(() => device.setSignal(false));
     data.clearance.requests = [
@@ -155,6 +155,6 @@ describe('the 0 car', () => {
       buildClearanceRequest({ id: 'request-2', requestedAt: '2099-01-01T00:00:00Z' }),
     ];
     act(() => device.setSignal(true));
-    expect(await screen.findByText('SS1: HQ withdrew the approval')).toBeTruthy();
+    expect(await screen.findByText('SS1: HQ withdrew the approval')).toBeOnTheScreen();
   });
 });

@@ -7,14 +7,14 @@ import { advanceTime, renderApp } from './support/renderApp';
 const buildCrewIncident = (overrides = {}) => buildIncident({ reporterId: 'user-2', ...overrides });
 
 describe('HQ', () => {
-  it('hears a new incident once', async () => {
+  test('hears a new incident once', async () => {
     const { device, emitMessage } = await renderApp({ role: 'HQ' });
     await emitMessage({ type: 'incident.created', data: buildCrewIncident() });
     await advanceTime(20_000);
     expect(device.alertPlayer.playedSounds).toEqual(['incident']);
   });
 
-  it('hears a Critical incident until it is seen', async () => {
+  test('hears a Critical incident until it is seen', async () => {
     const { device, emitMessage } = await renderApp({ role: 'HQ' });
     const incident = buildCrewIncident({ severity: 3 });
     await emitMessage({ type: 'incident.created', data: incident });
@@ -25,7 +25,7 @@ describe('HQ', () => {
     expect(device.alertPlayer.playedSounds).toHaveLength(3);
   });
 
-  it('hears the incidents missed while offline as one sound', async () => {
+  test('hears the incidents missed while offline as one sound', async () => {
     const { device, data } = await renderApp({ role: 'HQ' });
     act(() => device.setSignal(false));
     data.incidents.push(buildCrewIncident({ id: 'first' }), buildCrewIncident({ id: 'second' }));
@@ -34,7 +34,7 @@ describe('HQ', () => {
     expect(device.alertPlayer.playedSounds).toEqual(['incident']);
   });
 
-  it('gets only the vibration with the sound switched off', async () => {
+  test('gets only the vibration with the sound switched off', async () => {
     const preferences = { isSoundEnabled: false };
     const { device, emitMessage } = await renderApp({ role: 'HQ', preferences });
     await emitMessage({ type: 'incident.created', data: buildCrewIncident() });
@@ -43,27 +43,27 @@ describe('HQ', () => {
 });
 
 describe('Medical', () => {
-  it('sees a new assignment on the Stage map', async () => {
+  test('sees a new assignment on the Stage map', async () => {
     const { emitMessage } = await renderApp({ role: 'MED', startScreen: 'stageMap' });
     const data = buildCrewIncident({ type: 'crash', assignedRole: 'MED' });
     await emitMessage({ type: 'incident.updated', data });
-    expect(screen.getByText('Assigned to you: Crash')).toBeTruthy();
+    expect(screen.getByText('Assigned to you: Crash')).toBeOnTheScreen();
   });
 
-  it('opens the incident from its notification', async () => {
+  test('opens the incident from its notification', async () => {
     const { device } = await renderApp({ role: 'MED' });
     device.server.setRoute('GET /incidents/:id', () =>
       buildIncidentDetail({ note: 'Crew is out' }),
     );
     const message = { kind: 'incident', title: '', body: '', incidentId: 'incident-1' } as const;
     act(() => device.notifier.emitMessage(message));
-    expect(await screen.findByText('Crew is out')).toBeTruthy();
+    expect(await screen.findByText('Crew is out')).toBeOnTheScreen();
   });
 });
 
-it('tells a member that HQ changed their role', async () => {
+test('tells a member that HQ changed their role', async () => {
   const { device, data } = await renderApp({ role: 'CC' });
   data.events = [buildEvent({ role: 'TC' })];
   act(() => device.getOpenSocket().emitClose(CLOSE_CODES.roleChanged));
-  expect(await screen.findByText('Your role is now Timing crew')).toBeTruthy();
+  expect(await screen.findByText('Your role is now Timing crew')).toBeOnTheScreen();
 });

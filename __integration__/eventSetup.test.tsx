@@ -100,7 +100,9 @@ describe('the stage status', () => {
 
     await pressRadio('SS1 Closed');
 
-    expect(await screen.findByRole('radio', { name: 'SS1 Closed', checked: true })).toBeTruthy();
+    expect(
+      await screen.findByRole('radio', { name: 'SS1 Closed', checked: true }),
+    ).toBeOnTheScreen();
   });
 
   test('a double tap sends one change', async () => {

@@ -15,12 +15,12 @@ async function renderZeroCar(options = {}, requests = [APPROVED_REQUEST]) {
   return app;
 }
 
-it('lists the unresolved hazards of the stage', async () => {
+test('lists the unresolved hazards of the stage', async () => {
   await renderZeroCar({ incidents: [buildIncident({ type: 'debris', isHazard: true })] });
-  expect(screen.getByText('Debris at km 3.4')).toBeTruthy();
+  expect(screen.getByText('Debris at km 3.4')).toBeOnTheScreen();
 });
 
-it('dismisses its notification when the approval is withdrawn', async () => {
+test('dismisses its notification when the approval is withdrawn', async () => {
   const { device, data, emitMessage } = await renderZeroCar();
   const dismissNotification = jest.spyOn(device.notifier, 'dismiss');
   const request = { ...APPROVED_REQUEST, state: 'rejected', version: 3 } as const;
@@ -29,43 +29,45 @@ it('dismisses its notification when the approval is withdrawn', async () => {
   expect(dismissNotification).toHaveBeenCalledWith('stage-1:approved:request-1');
 });
 
-it('returns after a restart', async () => {
+test('returns after a restart', async () => {
   const { restartApp } = await renderZeroCar();
   await pressButton('Minimise');
   await restartApp();
-  expect(await screen.findByRole('heading', { name: 'SS1 is released' })).toBeTruthy();
+  expect(await screen.findByRole('heading', { name: 'SS1 is released' })).toBeOnTheScreen();
 });
 
-it('does not repeat its sound after a reconnect', async () => {
+test('does not repeat its sound after a reconnect', async () => {
   const { device } = await renderZeroCar();
   act(() => device.getOpenSocket().emitClose(CLOSE_CODES.abnormal));
   await advanceTime(5_000);
   expect(device.alertPlayer.playedSounds).toEqual(['release']);
 });
 
-it('returns as a warning when a Critical incident follows, even if minimised', async () => {
+test('returns as a warning when a Critical incident follows, even if minimised', async () => {
   const { emitMessage } = await renderZeroCar();
   await pressButton('Minimise');
   const data = buildStage({ blockingIncidentCount: 1, version: 2 });
   await emitMessage({ type: 'stage.updated', data });
-  expect(screen.getByText('A Critical incident blocks the release. Do not start.')).toBeTruthy();
+  expect(
+    screen.getByText('A Critical incident blocks the release. Do not start.'),
+  ).toBeOnTheScreen();
 });
 
 describe('without signal', () => {
-  it('says that the release cannot be confirmed', async () => {
+  test('says that the release cannot be confirmed', async () => {
     const { device } = await renderZeroCar();
     act(() => device.setSignal(false));
-    expect(await screen.findByText('SS1 release can’t be confirmed')).toBeTruthy();
+    expect(await screen.findByText('SS1 release can’t be confirmed')).toBeOnTheScreen();
   });
 
-  it('cannot be acknowledged', async () => {
+  test('cannot be acknowledged', async () => {
     const { device } = await renderZeroCar();
     act(() => device.setSignal(false));
     await advanceTime();
     expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
   });
 
-  it('plays no release sound from cached data after a restart', async () => {
+  test('plays no release sound from cached data after a restart', async () => {
     const { device, restartApp } = await renderZeroCar();
     act(() => device.setSignal(false));
     await restartApp();
@@ -75,15 +77,15 @@ describe('without signal', () => {
 });
 
 describe('while the socket delivers no message', () => {
-  it('becomes a warning when the acknowledgement is refused as blocked', async () => {
+  test('becomes a warning when the acknowledgement is refused as blocked', async () => {
     const { device, data } = await renderZeroCar();
     data.stages = [buildStage({ blockingIncidentCount: 1, version: 2 })];
     device.server.setRoute(ACKNOWLEDGE_ROUTE, () => buildErrorResponse(409, 'clearance_blocked'));
     await pressButton('Acknowledge');
-    expect(await screen.findByRole('heading', { name: 'SS1 is not clear' })).toBeTruthy();
+    expect(await screen.findByRole('heading', { name: 'SS1 is not clear' })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['arrives', () => RELEASED_REQUEST],
     ['is lost', () => Promise.reject(new Error('lost'))],
   ])('shows the cleared stage when the response %s', async (_outcome, respond) => {
@@ -92,23 +94,23 @@ describe('while the socket delivers no message', () => {
     data.clearance = { requests: [RELEASED_REQUEST], overrides: [] };
     device.server.setRoute(ACKNOWLEDGE_ROUTE, respond);
     await pressButton('Acknowledge');
-    expect(await screen.findByText('Cleared')).toBeTruthy();
+    expect(await screen.findByText('Cleared')).toBeOnTheScreen();
   });
 });
 
 describe('on an opened stage', () => {
-  it('leaves Report one tap away', async () => {
+  test('leaves Report one tap away', async () => {
     await renderZeroCar({ startScreen: 'stageMap' });
     await pressButton('Report');
-    expect(await screen.findByRole('button', { name: 'Send' })).toBeTruthy();
+    expect(await screen.findByRole('button', { name: 'Send' })).toBeOnTheScreen();
   });
 
-  it('does not cover the notice that a report is queued', async () => {
+  test('does not cover the notice that a report is queued', async () => {
     const { device } = await renderZeroCar({ startScreen: 'stageMap' });
     act(() => device.setSignal(false));
     await pressButton('Report');
     await pressButton('Send');
-    expect(await screen.findByText(/1 queued/)).toBeTruthy();
+    expect(await screen.findByText(/1 queued/)).toBeOnTheScreen();
   });
 });
 
@@ -121,7 +123,7 @@ describe('with two stages', () => {
     stageId: secondStage.id,
   });
 
-  it('does not cover the warning about the other stage', async () => {
+  test('does not cover the warning about the other stage', async () => {
     const { emitMessage } = await renderZeroCar({ stages });
     const data = {
       ...secondStage,
@@ -130,19 +132,19 @@ describe('with two stages', () => {
       version: 2,
     } as const;
     await emitMessage({ type: 'stage.updated', data });
-    expect(screen.getByText('Critical incident. Hold the cars.')).toBeTruthy();
+    expect(screen.getByText('Critical incident. Hold the cars.')).toBeOnTheScreen();
   });
 
-  it('is not replaced by a later approval', async () => {
+  test('is not replaced by a later approval', async () => {
     const { data, emitMessage } = await renderZeroCar({ stages }, [secondRequest]);
     const laterRequest = { ...APPROVED_REQUEST, approvedAt: '2099-01-01T00:00:00Z' };
     data.clearance.requests.push(laterRequest);
     await emitMessage({ type: 'clearance.updated', data: laterRequest });
     await advanceTime(1_000);
-    expect(screen.getByRole('heading', { name: 'SS2 is released' })).toBeTruthy();
+    expect(screen.getByRole('heading', { name: 'SS2 is released' })).toBeOnTheScreen();
   });
 
-  it('acknowledges only the first on a double tap', async () => {
+  test('acknowledges only the first on a double tap', async () => {
     const { device, data } = await renderZeroCar({ stages }, [APPROVED_REQUEST, secondRequest]);
     data.clearance = { requests: [RELEASED_REQUEST, secondRequest], overrides: [] };
     device.server.setRoute(ACKNOWLEDGE_ROUTE, () => RELEASED_REQUEST);

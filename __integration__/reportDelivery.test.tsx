@@ -57,9 +57,14 @@ test('hides an earlier confirmation while a newer report is unfinished', async (
   expect(screen.queryByText('Delivered')).toBeNull();
 });
 
-test('shows why a report failed, and sends it again on Retry', async () => {
-  const { device } = await renderWithFailedReport();
+test('shows why a report failed', async () => {
+  await renderWithFailedReport();
+
   expect(screen.getByText('The server refused it. Tell HQ by radio.')).toBeOnTheScreen();
+});
+
+test('sends a failed report again on Retry', async () => {
+  const { device } = await renderWithFailedReport();
 
   await pressButton('Retry');
   expect(device.server.getRequests('POST /incidents')).toHaveLength(2);

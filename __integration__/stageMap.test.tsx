@@ -121,18 +121,29 @@ test('leaving the stage stops location updates', async () => {
   expect(device.location.isWatching()).toBe(false);
 });
 
-test('incidents that failed to load are not presented as none', async () => {
-  await renderStageMap({
-    beforeLaunch: ({ server }) =>
-      server.setRoute('GET /:collection/:id/(incidents|snapshot)', () =>
-        buildErrorResponse(500, 'internal_error'),
-      ),
+describe('incidents that failed to load', () => {
+  function renderFailedLoad() {
+    return renderStageMap({
+      beforeLaunch: ({ server }) =>
+        server.setRoute('GET /:collection/:id/(incidents|snapshot)', () =>
+          buildErrorResponse(500, 'internal_error'),
+        ),
+    });
+  }
+
+  test('are announced on the map', async () => {
+    await renderFailedLoad();
+
+    expect(screen.getByText('Incidents not loaded')).toBeVisible();
   });
-  expect(screen.getByText('Incidents not loaded')).toBeVisible();
 
-  await pressButton('Incidents');
+  test('are an error in the list', async () => {
+    await renderFailedLoad();
 
-  expect(screen.getByText('Can’t load the incidents')).toBeVisible();
+    await pressButton('Incidents');
+
+    expect(screen.getByText('Can’t load the incidents')).toBeVisible();
+  });
 });
 
 describe('a cleared stage', () => {

@@ -1,6 +1,6 @@
 import { formatAge, formatKmPosition } from '../format';
 
-it.each([
+test.each([
   [-5_000, 'just now'],
   [59_999, 'just now'],
   [240_000, '4 min'],
@@ -10,7 +10,7 @@ it.each([
   expect(formatAge(ageMs)).toBe(expected);
 });
 
-it.each([
+test.each([
   [0, 'km 0.0'],
   [6_849, 'km 6.8'],
   [null, 'km unknown'],

@@ -30,7 +30,7 @@ async function readStoredText() {
 }
 
 describe('a cold start', () => {
-  it('reopens the last stage with its route and incidents without signal', async () => {
+  test('reopens the last stage with its route and incidents without signal', async () => {
     const first = await connectAs('CC', STAGE_ID);
     first.device.getOpenSocket().emitMessage({ type: 'incident.created', data: buildIncident() });
     const { core } = await restartCore(first.core, { hasSignal: false });
@@ -41,44 +41,44 @@ describe('a cold start', () => {
     });
   });
 
-  it('keeps the cache through two starts without signal', async () => {
+  test('keeps the cache through two starts without signal', async () => {
     const first = await connectAs('CC', STAGE_ID);
     const second = await restartCore(first.core, { hasSignal: false });
     const { core } = await restartCore(second.core, { hasSignal: false });
     expect(core.openEvent.store.getState().openedStage.id).toBe(STAGE_ID);
   });
 
-  it('does not download an unchanged route again', async () => {
+  test('does not download an unchanged route again', async () => {
     const first = await connectAs('CC', STAGE_ID);
     const { device } = await restartCore(first.core, {});
     expect(device.server.getRequests('GET /stages/:id/route')).toEqual([]);
   });
 
-  it('ignores a token that survived a reinstall', async () => {
+  test('ignores a token that survived a reinstall', async () => {
     const core = await startCore(createServedDevice(buildEvent(), { token: 'token-1' }));
     expect(core.session.store.getState().status).toBe('signedOut');
   });
 });
 
 describe('stored data', () => {
-  it('includes the routes of a joined event that was never opened', async () => {
+  test('includes the routes of a joined event that was never opened', async () => {
     const core = await startCore(createServedDevice());
     await core.queryClient.prefetchQuery(core.queries.events());
     expect(await readStoredText()).toContain('routePoints');
   });
 
-  it('never includes the token', async () => {
+  test('never includes the token', async () => {
     await connectAs('CC', STAGE_ID);
     expect(await readStoredText()).not.toContain('token-1');
   });
 
-  it('includes no event data after sign-out', async () => {
+  test('includes no event data after sign-out', async () => {
     const { core } = await connectAs('CC', STAGE_ID);
     await core.session.signOut();
     expect(await readStoredText()).not.toContain(STAGE_ID);
   });
 
-  it('includes no event data after revocation', async () => {
+  test('includes no event data after revocation', async () => {
     const { device } = await connectAs('CC', STAGE_ID);
     device.server.setRoute('GET /events', () => []);
     device.getOpenSocket().emitClose(CLOSE_CODES.notMember);
@@ -86,7 +86,7 @@ describe('stored data', () => {
   });
 });
 
-it('closes the event and names it when polling finds the user revoked', async () => {
+test('closes the event and names it when polling finds the user revoked', async () => {
   const { core, device } = await connectAs('CC');
   device.server.setRoute('GET /events', () => []);
   device.server.setRoute('GET /events/:id/snapshot', () => buildErrorResponse(403, 'not_member'));
@@ -98,7 +98,7 @@ it('closes the event and names it when polling finds the user revoked', async ()
   });
 });
 
-it('stays signed in through a network failure', async () => {
+test('stays signed in through a network failure', async () => {
   const { core, device } = await connectAs('CC');
   device.setSignal(false);
   await advanceClock(120_000);

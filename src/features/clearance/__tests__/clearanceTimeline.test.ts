@@ -18,23 +18,23 @@ function getTimeline(status, requests, overrides = []) {
 
 const listValues = (steps, field) => steps.map((step) => step[field]);
 
-it('shows the three times of a cleared stage in the timezone of the event', () => {
+test('shows the three times of a cleared stage in the timezone of the event', () => {
   const { currentSteps } = getTimeline('cleared', [RELEASED_REQUEST]);
   expect(listValues(currentSteps, 'time')).toEqual(['11:00:00', '11:02:00', '11:03:00']);
 });
 
-it('marks the decision as the current step of a pending request', () => {
+test('marks the decision as the current step of a pending request', () => {
   const { currentSteps } = getTimeline('live', [buildClearanceRequest()]);
   expect(listValues(currentSteps, 'state')).toEqual(['done', 'current', 'upcoming']);
 });
 
-it('moves a release to the history once the stage is closed', () => {
+test('moves a release to the history once the stage is closed', () => {
   const { currentSteps, earlierRequests } = getTimeline('closed', [RELEASED_REQUEST]);
   expect(listValues(currentSteps, 'state')).not.toContain('done');
   expect(earlierRequests).toHaveLength(1);
 });
 
-it('lists an override with the request during which it was made', () => {
+test('lists an override with the request during which it was made', () => {
   const laterRequest = buildClearanceRequest({ id: 'later', requestedAt: '2027-03-13T12:00:00Z' });
   const override = buildClearanceOverride({ createdAt: '2027-03-13T10:01:00Z' });
   const { earlierRequests } = getTimeline('live', [laterRequest, RELEASED_REQUEST], [override]);

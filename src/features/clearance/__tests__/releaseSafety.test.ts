@@ -42,21 +42,21 @@ function getSummary({ role, status, stage, request }) {
 const isConfirmedAndUnblocked = ({ status, stage }) =>
   status === 'connected' && stage.blockingIncidentCount === 0;
 
-it('shows a green summary only for a cleared, unblocked stage on current data', () => {
+test('shows a green summary only for a cleared, unblocked stage on current data', () => {
   assertForAllSituations((situation) => {
     const expected = situation.stage.status === 'cleared' && isConfirmedAndUnblocked(situation);
     expect(getSummary(situation).tone === 'success').toBe(expected);
   });
 });
 
-it('shows a green release banner only for an unblocked stage on current data', () => {
+test('shows a green release banner only for an unblocked stage on current data', () => {
   assertForAllSituations((situation) => {
     const { tone } = getReleaseBannerState({ ...situation, timezone: 'UTC' });
     expect(tone === 'success').toBe(isConfirmedAndUnblocked(situation));
   });
 });
 
-it('offers each action only to its role', () => {
+test('offers each action only to its role', () => {
   const roleByAction = {
     request: 'RACB',
     decide: 'HQ',
@@ -70,16 +70,16 @@ it('offers each action only to its role', () => {
   });
 });
 
-it('does not claim that there is no Critical incident on unconfirmed data', () => {
+test('does not claim that there is no Critical incident on unconfirmed data', () => {
   expect(getIncidentCheck([], false).title).toBe('Incidents can’t be confirmed');
 });
 
-it('names a Critical incident that an override covers', () => {
+test('names a Critical incident that an override covers', () => {
   const incident = buildIncident({ severity: 3, isClearanceBlocking: false });
   expect(getIncidentCheck([incident], true).title).toBe('1 Critical incident overridden');
 });
 
-it('does not call a Critical incident overridden when it arrives before its stage update', () => {
+test('does not call a Critical incident overridden when it arrives before its stage update', () => {
   const incident = buildIncident({ severity: 3, isClearanceBlocking: true });
   expect(getIncidentCheck([incident], true).title).toBe('1 Critical incident unresolved');
 });

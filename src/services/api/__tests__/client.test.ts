@@ -18,13 +18,13 @@ function createClients(handler) {
 
 const hangRequest = () => new Promise(() => undefined);
 
-it('sends the current token', async () => {
+test('sends the current token', async () => {
   const { api, server } = createClients(() => []);
   await api.GET('/events');
   expect(server.getRequests('GET /events')[0].headers.get('Authorization')).toBe('Bearer token-1');
 });
 
-it.each([
+test.each([
   ['an API 4xx', () => buildErrorResponse(403, 'forbidden'), 'rejected'],
   ['an API 5xx', () => buildErrorResponse(500, 'internal_error'), 'server'],
   ['a 401 from a proxy', () => new Response('<html>', { status: 401 }), 'server'],
@@ -36,7 +36,7 @@ it.each([
   await expect(unwrap(api.GET('/events'))).rejects.toMatchObject({ kind });
 });
 
-it.each([
+test.each([
   ['a call', 10_000, ({ api }) => api.GET('/events')],
   ['an upload', 60_000, ({ uploadApi }) => uploadApi.POST('/stages/preview', { body: {} })],
 ])('times out %s after %i ms', async (_name, timeoutMs, sendCall) => {
@@ -48,13 +48,13 @@ it.each([
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
 });
 
-it('reports a rejection of the current token', async () => {
+test('reports a rejection of the current token', async () => {
   const { api, onRejection } = createClients(() => buildErrorResponse(401, 'unauthenticated'));
   await api.GET('/events').catch(() => undefined);
   expect(onRejection).toHaveBeenCalledWith(expect.objectContaining({ code: 'unauthenticated' }));
 });
 
-it('does not report a rejection of an earlier token', async () => {
+test('does not report a rejection of an earlier token', async () => {
   const { api, onRejection } = createClients(() => buildErrorResponse(401, 'unauthenticated'));
   await api.GET('/events', { headers: toAuthorizationHeader('token-0') }).catch(() => undefined);
   expect(onRejection).not.toHaveBeenCalled();

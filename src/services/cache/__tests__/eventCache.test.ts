@@ -13,7 +13,7 @@ async function applyMessages(...messages) {
   return core.openEvent.store.getState();
 }
 
-it('keeps the higher version when an older response arrives late', async () => {
+test('keeps the higher version when an older response arrives late', async () => {
   const resolved = buildIncident({ status: 'resolved', version: 3 });
   const { incidents } = await applyMessages(
     ['incident.updated', resolved],
@@ -22,7 +22,7 @@ it('keeps the higher version when an older response arrives late', async () => {
   expect(incidents).toEqual([resolved]);
 });
 
-it('does not bring back a removed incident with a late response', async () => {
+test('does not bring back a removed incident with a late response', async () => {
   const { incidents } = await applyMessages(
     ['incident.removed', { id: 'incident-1', version: 3 }],
     ['incident.updated', buildIncident({ version: 2 })],
@@ -30,7 +30,7 @@ it('does not bring back a removed incident with a late response', async () => {
   expect(incidents).toEqual([]);
 });
 
-it('ignores an incident of another event', async () => {
+test('ignores an incident of another event', async () => {
   const { incidents } = await applyMessages([
     'incident.created',
     buildIncident({ eventId: 'event-2' }),
@@ -38,7 +38,7 @@ it('ignores an incident of another event', async () => {
   expect(incidents).toEqual([]);
 });
 
-it('restores a deleted stage that returns with a higher version', async () => {
+test('restores a deleted stage that returns with a higher version', async () => {
   const { stages } = await applyMessages(
     ['stage.removed', { id: 'stage-1', version: 2 }],
     ['stage.updated', buildStage({ version: 3 })],
@@ -46,7 +46,7 @@ it('restores a deleted stage that returns with a higher version', async () => {
   expect(stages).toEqual([buildStage({ version: 3 })]);
 });
 
-it('keeps the role of the user when the event changes', async () => {
+test('keeps the role of the user when the event changes', async () => {
   const { role: _role, ...data } = buildEvent({ alertRadiusM: 500, version: 2 });
   const { event } = await applyMessages(['event.updated', data]);
   expect(event).toMatchObject({ role: 'MED', alertRadiusM: 500 });

@@ -32,19 +32,19 @@ async function addStages() {
   return { core, requestedIds, getLoadedIds };
 }
 
-it('downloads at most two routes at a time', async () => {
+test('downloads at most two routes at a time', async () => {
   const { requestedIds } = await addStages();
   expect(requestedIds).toHaveLength(2);
 });
 
-it('does not count the wait for earlier downloads towards the timeout', async () => {
+test('does not count the wait for earlier downloads towards the timeout', async () => {
   const { requestedIds, getLoadedIds } = await addStages();
   await advanceClock(STAGE_IDS.length * DOWNLOAD_DURATION_MS);
   expect(getLoadedIds()).toEqual(STAGE_IDS);
   expect(requestedIds).toEqual(STAGE_IDS);
 });
 
-it('downloads the route of the opened stage next', async () => {
+test('downloads the route of the opened stage next', async () => {
   const { core, getLoadedIds } = await addStages();
   core.selection.setOpenedStage(STAGE_IDS.at(-1));
   await advanceClock(2 * DOWNLOAD_DURATION_MS);

@@ -7,19 +7,19 @@ function storeIncidents(stageId, data) {
   return JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries[0].state.data;
 }
 
-it('leaves out a resolved incident before an unresolved one when the list is too long', () => {
+test('leaves out a resolved incident before an unresolved one when the list is too long', () => {
   const resolved = Array(MAX_INCIDENTS_PER_LIST).fill(buildIncident({ status: 'resolved' }));
   const stored = storeIncidents(null, [...resolved, buildIncident()]);
   expect(stored).toHaveLength(MAX_INCIDENTS_PER_LIST);
   expect(stored).toContainEqual(buildIncident());
 });
 
-it('stores only the own incidents of a stage in its list', () => {
+test('stores only the own incidents of a stage in its list', () => {
   const incidents = [buildIncident(), buildIncident({ stageId: 'stage-2' })];
   expect(storeIncidents(STAGE_ID, incidents)).toEqual([buildIncident()]);
 });
 
-it('leaves out the older list when two lists together are too long', () => {
+test('leaves out the older list when two lists together are too long', () => {
   const data = Array(MAX_INCIDENTS_PER_LIST).fill(buildIncident());
   const [older, newer] = [1, 2].map((dataUpdatedAt) => ({
     queryKey: queryKeys.incidents(`event-${dataUpdatedAt}`, null),

@@ -24,17 +24,17 @@ function suspendApp(durationMs) {
 }
 
 describe('status', () => {
-  it('is reconnecting until the socket is ready', async () => {
+  test('is reconnecting until the socket is ready', async () => {
     const { getStatus } = await openEventAs('HQ');
     expect(getStatus()).toBe('reconnecting');
   });
 
-  it('is connected after ready and the refetch', async () => {
+  test('is connected after ready and the refetch', async () => {
     const { getStatus } = await connectAs('HQ');
     expect(getStatus()).toBe('connected');
   });
 
-  it('is not connected when the refetch after ready fails', async () => {
+  test('is not connected when the refetch after ready fails', async () => {
     const { device, getStatus } = await openEventAs('HQ');
     device.server.setRoute('GET /events/:id/snapshot', () =>
       buildErrorResponse(500, 'internal_error'),
@@ -44,31 +44,31 @@ describe('status', () => {
     expect(getStatus()).toBe('unreachable');
   });
 
-  it('is noSignal as soon as the signal drops', async () => {
+  test('is noSignal as soon as the signal drops', async () => {
     const { device, getStatus } = await connectAs('HQ');
     device.setSignal(false);
     expect(getStatus()).toBe('noSignal');
   });
 
-  it('leaves connected after 25 s of silence', async () => {
+  test('leaves connected after 25 s of silence', async () => {
     const { getStatus } = await connectAs('HQ');
     await advanceClock(25_000);
     expect(getStatus()).toBe('reconnecting');
   });
 
-  it('leaves connected on return from a suspension that missed heartbeats', async () => {
+  test('leaves connected on return from a suspension that missed heartbeats', async () => {
     const { getStatus } = await connectAs('HQ');
     suspendApp(3_600_000);
     expect(getStatus()).toBe('reconnecting');
   });
 
-  it('stays connected on return from a suspension between two heartbeats', async () => {
+  test('stays connected on return from a suspension between two heartbeats', async () => {
     const { getStatus } = await connectAs('HQ');
     suspendApp(5_000);
     expect(getStatus()).toBe('connected');
   });
 
-  it('stays connected while heartbeats arrive', async () => {
+  test('stays connected while heartbeats arrive', async () => {
     const { device, getStatus } = await connectAs('HQ');
     await advanceClock(20_000);
     const data = { serverTime: new Date().toISOString() };
@@ -79,14 +79,14 @@ describe('status', () => {
 });
 
 describe('fetching', () => {
-  it('polls at once and then every 15 s after the socket goes silent', async () => {
+  test('polls at once and then every 15 s after the socket goes silent', async () => {
     const { device } = await connectAs('HQ');
     const countBefore = countRefetches(device);
     await advanceClock(25_000 + 30_000);
     expect(countRefetches(device) - countBefore).toBe(3);
   });
 
-  it('applies a message without a request', async () => {
+  test('applies a message without a request', async () => {
     const { core, device } = await connectAs('HQ');
     const countBefore = countRefetches(device);
     device.getOpenSocket().emitMessage({ type: 'incident.created', data: buildIncident() });
@@ -95,7 +95,7 @@ describe('fetching', () => {
     expect(countRefetches(device)).toBe(countBefore);
   });
 
-  it('refetches even when the cached data is dated in the future', async () => {
+  test('refetches even when the cached data is dated in the future', async () => {
     const { device } = await connectAs('HQ');
     const countBefore = countRefetches(device);
     jest.setSystemTime(new Date('2001-01-01'));
@@ -104,7 +104,7 @@ describe('fetching', () => {
     expect(countRefetches(device)).toBe(countBefore + 1);
   });
 
-  it('fetches the incidents that an approval makes visible to the 0 car', async () => {
+  test('fetches the incidents that an approval makes visible to the 0 car', async () => {
     const { core, device } = await connectAs('0');
     device.serverData.incidents = [buildIncident()];
     const data = buildClearanceRequest({ state: 'approved' });
@@ -113,7 +113,7 @@ describe('fetching', () => {
     expect(core.openEvent.store.getState().incidents).toEqual([buildIncident()]);
   });
 
-  it('dates offline data by the last message, not by the last fetch', async () => {
+  test('dates offline data by the last message, not by the last fetch', async () => {
     const { core, device } = await connectAs('HQ');
     await advanceClock(20_000);
     const heartbeatAtMs = Date.now();
@@ -128,18 +128,18 @@ describe('fetching', () => {
 });
 
 describe('socket', () => {
-  it('subscribes a crew to the opened stage', async () => {
+  test('subscribes a crew to the opened stage', async () => {
     const { device } = await connectAs('CC', STAGE_ID);
     expect(device.getOpenSocket().url).toBe('wss://api.test/live?eventId=event-1&stageId=stage-1');
   });
 
-  it('keeps the socket of HQ when a stage is opened', async () => {
+  test('keeps the socket of HQ when a stage is opened', async () => {
     const { core, device } = await connectAs('HQ');
     core.selection.setOpenedStage(STAGE_ID);
     expect(device.sockets).toHaveLength(1);
   });
 
-  it('reconnects after 1, 2, 5 and then every 10 s', async () => {
+  test('reconnects after 1, 2, 5 and then every 10 s', async () => {
     const { device } = await connectAs('HQ');
     for (const delayMs of [1_000, 2_000, 5_000, 10_000, 10_000]) {
       const socketCount = device.sockets.length;
@@ -151,7 +151,7 @@ describe('socket', () => {
     }
   });
 
-  it('reconnects without backoff when the signal returns', async () => {
+  test('reconnects without backoff when the signal returns', async () => {
     const { device } = await connectAs('HQ');
     device.setSignal(false);
     await advanceClock(60_000);
@@ -159,7 +159,7 @@ describe('socket', () => {
     expect(device.sockets).toHaveLength(2);
   });
 
-  it('ends the session instead of reconnecting with an expired token', async () => {
+  test('ends the session instead of reconnecting with an expired token', async () => {
     const { core, device } = await connectAs('HQ');
     device.getOpenSocket().emitClose(CLOSE_CODES.unauthenticated);
     await advanceClock(60_000);
@@ -167,7 +167,7 @@ describe('socket', () => {
     expect(device.sockets).toHaveLength(1);
   });
 
-  it('takes the new role after a role change', async () => {
+  test('takes the new role after a role change', async () => {
     const { core, device } = await connectAs('HQ');
     device.serverData.events = [buildEvent({ role: 'MED' })];
     device.getOpenSocket().emitClose(CLOSE_CODES.roleChanged);
@@ -175,7 +175,7 @@ describe('socket', () => {
     expect(core.openEvent.store.getState().event.role).toBe('MED');
   });
 
-  it('corrects a wrong device clock from the server time', async () => {
+  test('corrects a wrong device clock from the server time', async () => {
     const { core, device } = await openEventAs('HQ');
     const serverTime = '2031-05-01T10:00:00Z';
     device.getOpenSocket().emitMessage({ type: 'ready', data: { serverTime } });

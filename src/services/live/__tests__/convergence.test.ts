@@ -71,7 +71,7 @@ const stepArbitrary = fc.record({
   status: fc.constantFrom('open', 'resolved'),
 });
 
-it('cached state plus messages equals a fresh fetch, in any order of delivery', async () => {
+test('cached state plus messages equals a fresh fetch, in any order of delivery', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 40, size: 'max' });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     await AsyncStorage.clear();
