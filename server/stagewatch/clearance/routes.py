@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from http import HTTPStatus
 from uuid import UUID
 
@@ -15,7 +16,7 @@ blueprint = ApiBlueprint("clearance", __name__)
 
 
 @blueprint.add_operation("GET", "/events/<uuid:event_id>/clearance", response=schemas.Clearance)
-def get_clearance(caller: Caller, event_id: UUID) -> schemas.Clearance:
+def get_clearance(caller: Caller, event_id: UUID) -> Mapping[str, object]:
     require_membership(caller, event_id)
     return service.get_clearance(event_id)
 

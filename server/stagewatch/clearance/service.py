@@ -4,10 +4,12 @@ Every change requires the stage lock, so no step passes a Critical incident that
 it. A step whose effect already holds changes nothing, which makes a retry safe.
 """
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, select
 
 from stagewatch.clearance.models import (
     ClearanceOverrideRow,
@@ -15,7 +17,7 @@ from stagewatch.clearance.models import (
     ClearanceState,
     RejectionReason,
 )
-from stagewatch.clearance.schemas import Clearance, ClearanceOverrideCreate
+from stagewatch.clearance.schemas import ClearanceOverrideCreate
 from stagewatch.database import db, fetch_rows
 from stagewatch.errors import ApiError, ErrorCode
 from stagewatch.incidents.blocking import override_blocking_incidents
@@ -40,10 +42,10 @@ SELECT_EVENT_OVERRIDES = (
 )
 
 
-def get_clearance(event_id: UUID) -> Clearance:
+def get_clearance(event_id: UUID) -> dict[str, Sequence[Row[Any]]]:
     requests = fetch_rows(SELECT_EVENT_REQUESTS, event_id=event_id)
     overrides = fetch_rows(SELECT_EVENT_OVERRIDES, event_id=event_id)
-    return Clearance.model_validate({"requests": requests, "overrides": overrides})
+    return {"requests": requests, "overrides": overrides}
 
 
 def find_active_request(stage: StageRow) -> ClearanceRequestRow | None:
