@@ -10,16 +10,15 @@ import { formatStageTitle } from '../helpers/labels';
 import { useClearance } from '../hooks/clearance/useClearance';
 import { useStage } from '../hooks/stages/useStages';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { StackScreenProps } from '../navigation/routes';
 
-export function ClearanceScreen({
-  navigation,
-  route,
-}: StackScreenProps<'Clearance'>): ReactElement {
+export function ClearanceScreen({ route }: StackScreenProps<'Clearance'>): ReactElement {
+  const closeScreen = useCloseScreen();
   const stage = useStage(route.params.stageId);
   const clearanceQuery = useClearance();
   const isOffline = useIsOffline();
-  if (!stage) return <MissingStage onBack={navigation.goBack} />;
+  if (!stage) return <MissingStage onBack={closeScreen} />;
 
   return (
     // A tapped alert changes the stage of this screen, which must not inherit a typed note.
@@ -29,7 +28,7 @@ export function ClearanceScreen({
         <PageHeader
           title="Clearance"
           subtitle={formatStageTitle(stage)}
-          onBack={navigation.goBack}
+          onBack={closeScreen}
           trailing={<StageStatusChip stage={stage} />}
         />
       }
