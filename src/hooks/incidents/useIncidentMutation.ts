@@ -1,25 +1,21 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
 import { useServices } from '../../context/ServicesContext';
 import { unwrap } from '../../services/api/client';
-import type { Incident, ResponseRole } from '../../services/api/types';
+import type { ResponseRole } from '../../services/api/types';
+import { type EventMutation, useEventMutation } from '../useEventMutation';
 
 type IncidentCommand =
   { action: 'mark-seen' | 'ack' | 'resolve' | 'reopen' } | { action: 'assign'; role: ResponseRole };
 
 /** Changes an incident on the server. Nothing changes on screen before the server confirms it. */
-export function useIncidentMutation(
-  incidentId: string,
-): UseMutationResult<Incident, Error, IncidentCommand> {
-  const { api, eventCache } = useServices();
+export function useIncidentMutation(incidentId: string): EventMutation<IncidentCommand> {
+  const { api } = useServices();
   const params = { path: { incidentId } };
-  return useMutation({
-    mutationFn: (command: IncidentCommand) =>
+  return useEventMutation(async (command: IncidentCommand) => ({
+    type: 'incident.updated',
+    data: await unwrap(
       command.action === 'assign'
-        ? unwrap(
-            api.POST('/incidents/{incidentId}/assign', { params, body: { role: command.role } }),
-          )
-        : unwrap(api.POST(`/incidents/{incidentId}/${command.action}`, { params })),
-    onSuccess: (data) => eventCache.applyMessage({ type: 'incident.updated', data }),
-  });
+        ? api.POST('/incidents/{incidentId}/assign', { params, body: { role: command.role } })
+        : api.POST(`/incidents/{incidentId}/${command.action}`, { params }),
+    ),
+  }));
 }
