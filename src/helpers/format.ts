@@ -46,3 +46,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "±5 m". It rounds up, so that a fix never reads as better than it is. */
+export function formatAccuracy(accuracyM: number): string {
+  return `±${Math.ceil(accuracyM)} m`;
+}

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/ui';
-import { formatKmPosition, formatTimeAgo, joinDetails } from '../../helpers/format';
+import { formatAccuracy, formatKmPosition, formatTimeAgo, joinDetails } from '../../helpers/format';
 import { formatStageTitle, SEVERITY_LABELS } from '../../helpers/labels';
 import { isResponseRole } from '../../helpers/roles';
 import type { Incident, ResponseRole, Role, Stage } from '../../services/api/types';
@@ -34,7 +34,7 @@ export function listIncidentChips(incident: Incident, nowMs: number): DetailChip
 export function describePositionSource({ isDistanceTyped, lat, accuracyM }: Incident): string {
   if (isDistanceTyped) return 'km typed in';
   if (lat === null) return 'no position';
-  return accuracyM === null ? 'GPS' : `GPS ±${Math.round(accuracyM)} m`;
+  return accuracyM === null ? 'GPS' : `GPS ${formatAccuracy(accuracyM)}`;
 }
 
 /** Returns the reasons to doubt the pin. A typed km does not depend on GPS. */

@@ -1,5 +1,5 @@
 import { formatClockTime } from '../../helpers/dates';
-import { formatKmPosition, joinDetails } from '../../helpers/format';
+import { formatAccuracy, formatKmPosition, joinDetails } from '../../helpers/format';
 import { buildPayload } from '../../services/reportDrafts/draftRules';
 import type { ReportDraft } from '../../services/reportDrafts/types';
 import type { ReportPayload } from '../../services/reportQueue/types';
@@ -14,7 +14,7 @@ function getDraftTitle({ distanceFromStartM, isOffRoute }: ReportPayload): strin
 function getPositionSource(payload: ReportPayload): string | null {
   if (payload.isDistanceTyped) return 'km typed';
   if (payload.isLowAccuracy) return 'low accuracy';
-  return payload.accuracyM === null ? null : `GPS ±${Math.ceil(payload.accuracyM)} m`;
+  return payload.accuracyM === null ? null : `GPS ${formatAccuracy(payload.accuracyM)}`;
 }
 
 /** Describes the position that Send would file now. */

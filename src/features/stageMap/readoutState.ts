@@ -1,4 +1,4 @@
-import { formatKm, formatKmPosition } from '../../helpers/format';
+import { formatAccuracy, formatKm, formatKmPosition } from '../../helpers/format';
 import { GOOD_ACCURACY_MAX_M } from '../../services/tracking/fixLimits';
 import type { TrackerState } from '../../services/tracking/types';
 
@@ -41,7 +41,7 @@ export function getReadoutState({ status, position }: TrackerState): ReadoutStat
   const readout = {
     ...EMPTY_READOUT,
     heading: formatHeading(heading),
-    accuracy: fix.accuracyM ? `±${Math.ceil(fix.accuracyM)} m` : UNKNOWN_VALUE,
+    accuracy: fix.accuracyM ? formatAccuracy(fix.accuracyM) : UNKNOWN_VALUE,
     isLowAccuracy: (fix.accuracyM ?? 0) > GOOD_ACCURACY_MAX_M,
   };
   if (distanceFromStartM === null) return { ...readout, headline: 'No route', detail: kmPosition };
