@@ -14,10 +14,11 @@ export function sortByUrgency(incidents: Incident[]): Incident[] {
   return incidents
     .map((incident) => ({ incident, occurredAtMs: Date.parse(incident.occurredAt) }))
     .sort(
-      (a, b) =>
-        Number(a.incident.status === 'resolved') - Number(b.incident.status === 'resolved') ||
-        b.incident.severity - a.incident.severity ||
-        b.occurredAtMs - a.occurredAtMs,
+      (first, second) =>
+        Number(first.incident.status === 'resolved') -
+          Number(second.incident.status === 'resolved') ||
+        second.incident.severity - first.incident.severity ||
+        second.occurredAtMs - first.occurredAtMs,
     )
     .map(({ incident }) => incident);
 }

@@ -5,7 +5,7 @@ import { Button, EmptyState, ErrorState, SkeletonList } from '../../components/u
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../helpers/format';
 import { useOpenEvent } from '../../hooks/events/useOpenEvent';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsConnected } from '../../hooks/useIsConnected';
 import { getErrorText } from '../../lib/errorText';
 import { NO_FILTERS } from './boardFilters';
 import type { Board } from './useBoard';
@@ -18,7 +18,7 @@ export function BoardPlaceholder({ board }: Props): ReactElement {
   const navigation = useNavigation();
   const { connection } = useServices();
   const { role } = useOpenEvent();
-  const isConnected = useConnectionStatus() === 'connected';
+  const isConnected = useIsConnected();
 
   if (incidentsQuery.data === undefined) {
     if (!incidentsQuery.isError) return <SkeletonList rowCount={3} />;

@@ -10,10 +10,7 @@ export type BoardFilters = {
 
 export const NO_FILTERS: BoardFilters = { stageId: null, status: null, severity: null };
 
-export function matchesFilters(
-  incident: Incident,
-  { stageId, status, severity }: BoardFilters,
-): boolean {
+function matchesFilters(incident: Incident, { stageId, status, severity }: BoardFilters): boolean {
   const matchesStatus =
     status === 'unresolved' ? incident.status !== 'resolved' : incident.status === status;
   return (

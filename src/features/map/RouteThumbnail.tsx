@@ -14,7 +14,6 @@ type Props = {
   routePoints: RoutePoint[] | undefined;
   width?: number;
   height?: number;
-  color?: string;
 };
 
 const STROKE_WIDTH_DP = 2.5;
@@ -28,12 +27,7 @@ function buildThumbnailPath(routePoints: RoutePoint[], size: Size): string | nul
   return buildRoutePath(routePoints.map(toWorldPoint), origin, zoom);
 }
 
-export function RouteThumbnail({
-  routePoints,
-  width = 48,
-  height = 44,
-  color = colors.accent,
-}: Props): ReactElement {
+export function RouteThumbnail({ routePoints, width = 48, height = 44 }: Props): ReactElement {
   const path = useMemo(
     () => buildThumbnailPath(routePoints ?? [], { width, height }),
     [routePoints, width, height],
@@ -45,7 +39,7 @@ export function RouteThumbnail({
           <Path
             d={path}
             fill="none"
-            stroke={color}
+            stroke={colors.accent}
             strokeWidth={STROKE_WIDTH_DP}
             strokeLinecap="round"
             strokeLinejoin="round"

@@ -40,7 +40,7 @@ export type Footprint = Point & Size;
 
 const MARKER_GAP_DP = 2;
 
-export function getFootprint(marker: MapMarker, scale: number): Footprint {
+function getFootprint(marker: MapMarker, scale: number): Footprint {
   const x = marker.point.x * scale;
   const y = marker.point.y * scale;
   switch (marker.kind) {

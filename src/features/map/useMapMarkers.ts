@@ -18,8 +18,6 @@ export function layOutMarkers(
 ): MapMarker[] {
   const pinMarkers = groupPins(pins, zoom).reverse();
   switch (routeMarkers) {
-    case 'none':
-      return pinMarkers;
     case 'label':
       return [...layOutLabels(listRouteLabels(routes), pinMarkers, zoom), ...pinMarkers];
     case 'distance': {

@@ -5,7 +5,7 @@ import { getScale, getZoom, type Bounds, type Point, type Size } from './mercato
 /** `center` is the world point in the middle of the view. */
 export type Viewport = { center: Point; zoom: number };
 
-export const MIN_ZOOM = 3;
+const MIN_ZOOM = 3;
 export const MAX_ZOOM = 19;
 /** Stops a very short route from filling the view with a few metres of road. */
 const MAX_FIT_ZOOM = 17;

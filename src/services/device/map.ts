@@ -32,7 +32,7 @@ export type MapEdgeInsets = { top: number; right: number; bottom: number; left: 
 export type RouteMapProps = {
   routes: MapRoute[];
   /** `distance` draws Start, Finish and km markers; `label` draws each route's label. */
-  routeMarkers: 'distance' | 'label' | 'none';
+  routeMarkers: 'distance' | 'label';
   pins?: MapPin[];
   userPosition?: (Coordinate & { heading: number | null }) | null;
   camera: MapCamera;

@@ -9,7 +9,7 @@ import { isControlRole } from '../../helpers/roles';
 import type { Clearance, Role, Stage } from '../api/types';
 import type { EventAlert } from './types';
 
-/** How long a rejection or an override counts as news, for a phone that was offline. */
+/** How long a rejection or an override is still announced, for a phone that was offline. */
 const RECENT_DECISION_MS = 10 * 60_000;
 /** How long after its acknowledgement the 0 car can still be at the start or on the stage. */
 const RECENT_RELEASE_MS = 30 * 60_000;

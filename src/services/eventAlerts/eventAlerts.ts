@@ -50,8 +50,8 @@ export function createEventAlerts(core: CoreServices): EventAlerts {
   const stateByKey = new Map<string, 'announced' | 'dismissed'>();
   let changedRole: Role | null = null;
 
-  /** A condition that ends and returns is news again. Stale data cannot prove that it ended. */
-  function forgetEndedAlerts(alerts: EventAlert[]): void {
+  /** A condition that ends and returns is announced again. Stale data cannot prove that it ended. */
+  function removeEndedAlerts(alerts: EventAlert[]): void {
     if (connection.store.getState().status !== 'connected') return;
     const currentKeys = new Set(alerts.map(({ key }) => key));
     for (const key of stateByKey.keys()) {
@@ -68,7 +68,7 @@ export function createEventAlerts(core: CoreServices): EventAlerts {
 
   function updateAlerts(): void {
     const alerts = [...readAlerts(core), ...(changedRole ? [getRoleAlert(changedRole)] : [])];
-    forgetEndedAlerts(alerts);
+    removeEndedAlerts(alerts);
     const newAlerts = alerts.filter(({ key }) => !stateByKey.has(key));
     newAlerts.forEach(({ key }) => stateByKey.set(key, 'announced'));
     publishAlerts(alerts);

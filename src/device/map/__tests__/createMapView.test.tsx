@@ -24,7 +24,7 @@ jest.mock('react-native-maps', () => {
 const GoogleMap = createMapView({ hasMapKey: true });
 const BASE_PROPS = {
   routes: [buildMapRoute()],
-  routeMarkers: 'none',
+  routeMarkers: 'label',
   camera: { mode: 'fitRoutes' },
 };
 

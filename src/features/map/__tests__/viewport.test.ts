@@ -13,7 +13,7 @@ const coordinateArbitrary = fc.record({
   lng: createNumberArbitrary(-170, 170),
 });
 
-function closeTo(point) {
+function matchPoint(point) {
   return { x: expect.closeTo(point.x, 3), y: expect.closeTo(point.y, 3) };
 }
 
@@ -54,7 +54,9 @@ test('a fitted viewport stays finite when the insets cover the whole view', () =
 test('a centred point lies in the middle of the uncovered area', () => {
   const viewport = centerViewport(VIEWPORT.center, 14, INSETS);
 
-  expect(toScreenPoint(VIEWPORT.center, viewport, MAP_SIZE)).toEqual(closeTo({ x: 205, y: 340 }));
+  expect(toScreenPoint(VIEWPORT.center, viewport, MAP_SIZE)).toEqual(
+    matchPoint({ x: 205, y: 340 }),
+  );
 });
 
 test('zooming keeps the content under the anchor in position', () => {
@@ -63,7 +65,7 @@ test('zooming keeps the content under the anchor in position', () => {
   fc.assert(
     fc.property(zoomArbitrary, (zoom) => {
       const viewport = zoomViewport(VIEWPORT, zoom - VIEWPORT.zoom, anchor, MAP_SIZE);
-      expect(toScreenPoint(worldPoint, viewport, MAP_SIZE)).toEqual(closeTo(anchor));
+      expect(toScreenPoint(worldPoint, viewport, MAP_SIZE)).toEqual(matchPoint(anchor));
     }),
   );
 });
@@ -78,7 +80,9 @@ describe('applyTouchMove', () => {
   test('one finger drags the content', () => {
     const viewport = applyTouchMove(VIEWPORT, buildSample(100), buildSample(140), MAP_SIZE);
 
-    expect(toScreenPoint(VIEWPORT.center, viewport, MAP_SIZE)).toEqual(closeTo({ x: 235, y: 300 }));
+    expect(toScreenPoint(VIEWPORT.center, viewport, MAP_SIZE)).toEqual(
+      matchPoint({ x: 235, y: 300 }),
+    );
   });
 
   test('doubling the distance between two fingers zooms in one level', () => {

@@ -11,7 +11,8 @@ installTestHooks();
 const isAssigned = (incident) => incident.assignedRole === 'MED';
 const isOnOpenedStage = (incident) => incident.stageId === STAGE_ID;
 const isVisible = (incident) => isAssigned(incident) || isOnOpenedStage(incident);
-const sortById = (incidents) => [...incidents].sort((a, b) => a.id.localeCompare(b.id));
+const sortById = (incidents) =>
+  [...incidents].sort((first, second) => first.id.localeCompare(second.id));
 
 /** A server for one Medical user whose messages and responses are delivered step by step. */
 function createModelServer(device) {
