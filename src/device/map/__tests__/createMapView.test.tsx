@@ -23,7 +23,7 @@ jest.mock('react-native-maps', () => {
 
 const GoogleMap = createMapView({ hasMapKey: true });
 const BASE_PROPS = {
-  routes: [buildMapRoute()],
+  routes: [{ ...buildMapRoute(), label: undefined }],
   routeMarkers: 'label',
   camera: { mode: 'fitRoutes' },
 };
