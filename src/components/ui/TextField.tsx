@@ -68,8 +68,8 @@ export function TextField({
           style={[
             styles.input,
             icon && styles.inputAfterIcon,
-            isGloved && styles.glovedInput,
             multiline && styles.multilineInput,
+            isGloved && styles.glovedInput,
           ]}
         />
       </View>
