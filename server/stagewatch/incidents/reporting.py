@@ -44,7 +44,6 @@ RECENT_REPORT_COUNT = (
     )
     .scalar_subquery()
 )
-# FOR KEY SHARE waits for the stage lock, but not for other reports.
 SELECT_REPORT_CONTEXT = (
     select(
         StageRow.event_id,
@@ -59,7 +58,11 @@ SELECT_REPORT_CONTEXT = (
         MembershipRow.user_id == bindparam("user_id"),
         MembershipRow.active,
     )
-    .with_for_update(read=True, key_share=True, of=StageRow)
+)
+SELECT_CONTEXT_WITH_STAGE_LOCK = SELECT_REPORT_CONTEXT.with_for_update(of=StageRow)
+# FOR KEY SHARE waits for the stage lock, but not for other reports.
+SELECT_CONTEXT_WITH_SHARED_LOCK = SELECT_REPORT_CONTEXT.with_for_update(
+    read=True, key_share=True, of=StageRow
 )
 NEW_INCIDENT = (
     insert(IncidentRow)
@@ -121,13 +124,14 @@ def lock_report_context(caller: Caller, report: IncidentCreate, now: datetime) -
         "user_id": caller.user_id,
         "window_start": now - REPORT_WINDOW,
     }
-    if report.severity != CRITICAL_SEVERITY:
-        if rows := fetch_rows(SELECT_REPORT_CONTEXT, **parameters):
-            return rows[0]
-        # A statement that waited for a deletion keeps its shared lock. Two reports that both
-        # upgraded theirs would deadlock. Nothing has been written yet.
-        db.session.rollback()
+    is_critical = report.severity == CRITICAL_SEVERITY
+    statement = SELECT_CONTEXT_WITH_STAGE_LOCK if is_critical else SELECT_CONTEXT_WITH_SHARED_LOCK
+    if rows := fetch_rows(statement, **parameters):
+        return rows[0]
 
+    # The stage is deleted or the report is unauthorised. A statement that waited for a deletion
+    # keeps its shared lock, and two reports that both upgraded theirs would deadlock.
+    db.session.rollback()
     load_authorized_row(caller, StageRow, report.stage_id)
     stage = lock_stage(report.stage_id)
     if stage.deleted_at is not None:
