@@ -19,7 +19,7 @@ test('the panel signs in one phone and leaves the next one signed out', async ({
 
   await page.getByRole('button', { name: 'TC', exact: true }).click();
   // Without the demo rally, the login is a new user.
-  await expect(app.getByRole('heading', { name: /^Events$|name/ })).toBeVisible();
+  await expect(app.getByRole('heading', { name: /^Events$|What does HQ call you/ })).toBeVisible();
 
   const [secondPage] = await Promise.all([
     context.waitForEvent('page'),
