@@ -37,11 +37,14 @@ test('a Critical incident blocks the request until HQ overrides it', async ({
   await rally.fileIncident({ severity: 3, type: 'crash', carNumber: '27' });
   const { page: racb } = await openPhone({ rally, role: 'RACB', stage: rally.stage, km: 0 });
   const { page: hq } = await openPhone({ rally, role: 'HQ', stage: rally.stage, km: 0 });
+  const { page: zeroCar } = await openPhone({ rally, role: '0', stage: rally.stage, km: 0 });
 
   await racb.getByRole('button', { name: 'Clearance' }).click();
   await expect(racb.getByText('Blocked by 1 Critical incident')).toBeVisible();
   await expect(racb.getByRole('button', { name: /Crash · car 27/ })).toBeVisible();
   await expect(racb.getByRole('button', { name: 'Request release' })).toBeDisabled();
+  await zeroCar.getByRole('button', { name: 'Clearance' }).click();
+  await expect(zeroCar.getByText('Blocked by 1 Critical incident')).toBeVisible();
 
   await hq.getByRole('button', { name: 'Clearance' }).click();
   await hq.getByRole('button', { name: 'Override the block' }).click();
